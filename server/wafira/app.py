@@ -1,0 +1,89 @@
+"""The application factory."""
+
+from collections.abc import Sequence
+from pathlib import Path
+
+from flask import Response
+from flask_jwt_extended import JWTManager
+from flask_migrate import Migrate
+from flask_openapi3 import Info, OpenAPI  # type: ignore[attr-defined]
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from wafira.api.error_responses import ErrorResponse, raise_invalid_request, register_error_handlers
+from wafira.clock import Clock, get_current_time, read_system_clock
+from wafira.config import Config
+from wafira.database import db, to_sqlalchemy_url
+from wafira.feature import Feature
+from wafira.features import FEATURES
+from wafira.jobs import create_celery
+from wafira.logs import configure_logging
+from wafira.partners import snap_inbound
+from wafira.partners.mail import configure_mail
+from wafira.payments.handlers import register_payment_handlers
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+
+
+def add_response_headers(response: Response) -> Response:
+    response.headers.setdefault("Cache-Control", "no-store")
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    # The app corrects its countdowns by this, since a phone's clock can be wrong.
+    response.headers["X-Server-Time"] = get_current_time().isoformat(timespec="milliseconds")
+    return response
+
+
+def configure_database(app: OpenAPI, config: Config) -> None:
+    app.config["SQLALCHEMY_DATABASE_URI"] = to_sqlalchemy_url(config.database_url)
+    app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
+        "hide_parameters": True,
+        "max_overflow": 25,
+        "connect_args": {"options": "-c timezone=UTC"},
+    }
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
+
+
+def register_features(app: OpenAPI, config: Config, features: Sequence[Feature]) -> None:
+    app.extensions["features"] = features
+    for feature in features:
+        for router in feature.routers:
+            app.register_api(router.blueprint)
+        for blueprint in feature.blueprints:
+            app.register_blueprint(blueprint)
+        for command in feature.commands:
+            app.cli.add_command(command)
+    register_payment_handlers(
+        app, [handler for feature in features for handler in feature.payment_handlers]
+    )
+    create_celery(
+        app,
+        config.broker_url,
+        jobs=[job for feature in features for job in feature.jobs],
+        row_tasks=[task for feature in features for task in feature.row_tasks],
+    )
+
+
+def create_app(config: Config, clock: Clock = read_system_clock) -> OpenAPI:
+    app = OpenAPI(
+        "wafira",
+        info=Info(title="Wafira API", version="0.1.0"),
+        security_schemes={"bearer": {"type": "http", "scheme": "bearer", "bearerFormat": "JWT"}},
+        validation_error_callback=raise_invalid_request,
+        validation_error_model=ErrorResponse,
+        doc_ui=False,
+        static_folder=None,
+    )
+    app.extensions.update(config=config, clock=clock)
+    app.secret_key = config.secret_key.get_secret_value()
+    app.wsgi_app = ProxyFix(  # type: ignore[method-assign]
+        app.wsgi_app, x_for=config.trusted_proxy_count, x_proto=config.trusted_proxy_count
+    )
+    configure_logging(app, config.log_level)
+    configure_database(app, config)
+    configure_mail(app, config.smtp)
+    JWTManager(app)
+    register_error_handlers(app)
+    app.after_request(add_response_headers)
+    app.register_blueprint(snap_inbound.blueprint)
+    register_features(app, config, FEATURES)
+    return app

@@ -1,0 +1,31 @@
+"""The customer row lock, which serialises everything that changes one customer's money."""
+
+from datetime import datetime
+from typing import NamedTuple
+from uuid import UUID
+
+import sqlalchemy as sa
+
+from wafira.customers.models import Customer
+from wafira.database import execute_core
+
+
+class LockedCustomer(NamedTuple):
+    id: UUID
+    pin_hash: str | None
+    pin_fail_count: int
+    locked_until: datetime | None
+    credentials_changed_at: datetime | None
+
+
+# FOR NO KEY UPDATE does not block the foreign-key checks of an incoming transfer.
+LOCK_CUSTOMER = (
+    sa.select(*(Customer.__table__.c[name] for name in LockedCustomer._fields))
+    .where(Customer.__table__.c.id == sa.bindparam("customer_id"))
+    .with_for_update(key_share=True)
+)
+
+
+def lock_customer(customer_id: UUID) -> LockedCustomer:
+    """Lock until the transaction ends. Load the rows to be changed only after this call."""
+    return LockedCustomer(*execute_core(LOCK_CUSTOMER, {"customer_id": customer_id}).one())

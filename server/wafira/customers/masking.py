@@ -1,0 +1,8 @@
+def mask_phone_number(phone: str) -> str:
+    national_number = "0" + phone.removeprefix("+62")
+    return f"{national_number[:4]} •••• {national_number[-3:]}"
+
+
+def mask_email_address(email: str) -> str:
+    local_part, _, domain = email.rpartition("@")
+    return f"{local_part[:2]}•••@{domain}"

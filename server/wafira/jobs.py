@@ -1,0 +1,119 @@
+"""Background work. Rows are the source of truth; the broker only shortens the wait."""
+
+import logging
+from collections.abc import Callable, Iterable
+from dataclasses import dataclass
+from datetime import timedelta
+from typing import Any
+from uuid import UUID
+
+import sqlalchemy as sa
+from celery import Celery
+from flask import Flask, current_app
+from sqlalchemy.orm import InstrumentedAttribute
+
+from wafira.database import db
+
+logger = logging.getLogger(__name__)
+
+BATCH_SIZE = 500
+
+RowTask = Callable[[UUID], None]
+
+
+@dataclass(frozen=True)
+class Job:
+    """A periodic function. It must do each piece of work once, however often or late it runs."""
+
+    run: Callable[[], None]
+    interval: timedelta
+
+    @property
+    def name(self) -> str:
+        return self.run.__name__
+
+
+def run_job(job: Job) -> None:
+    job.run()
+    db.session.commit()
+
+
+def process_rows(
+    id_column: InstrumentedAttribute[UUID], condition: sa.ColumnElement[bool], process_row: RowTask
+) -> None:
+    """Call `process_row` with each matching id, in its own transaction and in flat memory.
+
+    `process_row` must lock and re-check its row, since another worker may have processed it.
+    A row that raises is logged and left for the next run.
+    """
+    statement = sa.select(id_column).where(condition).order_by(id_column).limit(BATCH_SIZE)
+    row_ids = db.session.scalars(statement).all()
+    while row_ids:
+        for row_id in row_ids:
+            try:
+                process_row(row_id)
+                db.session.commit()
+            except Exception:
+                db.session.rollback()
+                logger.exception("Row failed", extra={"table": str(id_column), "row_id": row_id})
+            db.session.expunge_all()
+        row_ids = db.session.scalars(statement.where(id_column > row_ids[-1])).all()
+
+
+def enqueue_after_commit(task: RowTask, row_id: UUID) -> None:
+    """Have a worker run `task` once the request commits. A job must cover a lost message."""
+    db.session.info.setdefault("pending_tasks", []).append((task.__name__, row_id))
+
+
+def discard_pending_tasks(session: Any, *_: object) -> None:
+    session.info.pop("pending_tasks", None)
+
+
+def publish_pending_tasks() -> None:
+    celery: Celery = current_app.extensions["celery"]
+    for task_name, row_id in db.session.info.pop("pending_tasks", []):
+        try:
+            celery.tasks["run_row_task"].apply_async((task_name, str(row_id)), retry=False)
+        except Exception:
+            logger.exception("Broker refused a task", extra={"task": task_name})
+
+
+sa.event.listen(db.session, "after_rollback", discard_pending_tasks)
+
+
+def create_celery(
+    app: Flask, broker_url: str, jobs: Iterable[Job], row_tasks: Iterable[RowTask]
+) -> Celery:
+    jobs_by_name = {job.name: job for job in jobs}
+    row_tasks_by_name = {task.__name__: task for task in row_tasks}
+    celery = Celery("wafira", broker=broker_url, set_as_current=False)
+    celery.conf.update(
+        task_ignore_result=True,
+        task_acks_late=True,
+        task_reject_on_worker_lost=True,
+        worker_prefetch_multiplier=1,
+        beat_schedule={
+            name: {
+                "task": "run_named_job",
+                "args": [name],
+                "schedule": job.interval,
+                "options": {"expires": job.interval.total_seconds()},
+            }
+            for name, job in jobs_by_name.items()
+        },
+    )
+
+    @celery.task(name="run_named_job", shared=False)
+    def run_named_job(name: str) -> None:
+        with app.app_context():
+            run_job(jobs_by_name[name])
+
+    @celery.task(name="run_row_task", shared=False)
+    def run_row_task(name: str, row_id: str) -> None:
+        with app.app_context():
+            row_tasks_by_name[name](UUID(row_id))
+            db.session.commit()
+
+    app.extensions["celery"] = celery
+    app.extensions["jobs"] = list(jobs_by_name.values())
+    return celery

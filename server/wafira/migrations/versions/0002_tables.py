@@ -1,0 +1,458 @@
+"""Create the tables."""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0002"
+down_revision = "0001"
+
+APPEND_ONLY_TABLES = ["ledger_entries"]
+
+
+def upgrade() -> None:
+    op.create_table(
+        "customers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("national_id", sa.Text(), nullable=True),
+        sa.Column("birth_date", sa.Date(), nullable=True),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("address", sa.Text(), nullable=True),
+        sa.Column("occupation", sa.Text(), nullable=True),
+        sa.Column(
+            "income_band",
+            sa.Enum(
+                "under_3_million",
+                "from_3_to_10_million",
+                "from_10_to_25_million",
+                "over_25_million",
+                name="incomeband",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("account_purpose", sa.Text(), nullable=True),
+        sa.Column(
+            "kyc_status",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "approved",
+                "rejected",
+                name="kycstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("id", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("pin_hash", sa.Text(), nullable=True),
+        sa.Column("pin_fail_count", sa.BigInteger(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("known_device_hash", sa.Text(), nullable=True),
+        sa.Column("credentials_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
+        sa.UniqueConstraint("phone", name=op.f("uq_customers_phone")),
+    )
+    op.create_index(
+        op.f("ix_customers_national_id"),
+        "customers",
+        ["national_id"],
+        unique=True,
+        postgresql_where=sa.text("kyc_status = 'approved'"),
+    )
+    op.create_table(
+        "product_settings",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_product_settings")),
+    )
+    op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.Text(), nullable=False),
+        sa.Column("request_count", sa.BigInteger(), nullable=False),
+        sa.Column("resets_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_resets_at"), "rate_limit_counters", ["resets_at"], unique=False
+    )
+    op.create_table(
+        "accounts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "savings",
+                "hajj_savings",
+                "deposit",
+                name="accounttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "frozen", "closed", name="accountstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("balance", sa.BigInteger(), nullable=False),
+        sa.Column("opened_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("card_last_digits", sa.Text(), nullable=True),
+        sa.CheckConstraint("balance >= 0", name=op.f("ck_accounts_balance_not_negative")),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_accounts_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_accounts")),
+        sa.UniqueConstraint("number", name=op.f("uq_accounts_number")),
+    )
+    op.create_index(op.f("ix_accounts_customer_id"), "accounts", ["customer_id"], unique=False)
+    op.create_table(
+        "customer_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "scope",
+            sa.Enum("banking", "onboarding", name="sessionscope", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("device_name", sa.Text(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "end_reason",
+            sa.Enum(
+                "signed_out",
+                "other_device",
+                "credentials_changed",
+                "expired",
+                name="sessionendreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_customer_sessions_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_customer_sessions")),
+    )
+    op.create_index(
+        op.f("ix_customer_sessions_customer_id"), "customer_sessions", ["customer_id"], unique=False
+    )
+    op.create_table(
+        "notifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "security",
+                "transaction",
+                "reminder",
+                "application",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("body", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("link", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_notifications_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_customer_id_created_at_id"),
+        "notifications",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "quotes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("counterparty", sa.Text(), nullable=False),
+        sa.Column("payee_key", sa.Text(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("fee", sa.BigInteger(), nullable=False),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_quotes_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_quotes")),
+    )
+    op.create_index(
+        op.f("ix_quotes_customer_id_created_at"),
+        "quotes",
+        ["customer_id", "created_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_quotes_expires_at"), "quotes", ["expires_at"], unique=False)
+    op.create_table(
+        "verifications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("purpose", sa.Text(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "language",
+            sa.Enum("id", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("device_hash", sa.Text(), nullable=True),
+        sa.Column("is_known_device", sa.Boolean(), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=True),
+        sa.Column("is_phone_verified", sa.Boolean(), nullable=False),
+        sa.Column("requires_email", sa.Boolean(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("is_email_editable", sa.Boolean(), nullable=False),
+        sa.Column("is_email_verified", sa.Boolean(), nullable=False),
+        sa.Column("context", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_consumed", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_verifications_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_verifications")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_verifications_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_verifications_expires_at"), "verifications", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "otps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("verification_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "email", name="channel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("code_hash", sa.Text(), nullable=True),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_delivery_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_delivered", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["verification_id"],
+            ["verifications.id"],
+            name=op.f("fk_otps_verification_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_otps")),
+    )
+    op.create_index(
+        op.f("ix_otps_next_delivery_at"),
+        "otps",
+        ["next_delivery_at"],
+        unique=False,
+        postgresql_where=sa.text("NOT is_delivered"),
+    )
+    op.create_index(op.f("ix_otps_verification_id"), "otps", ["verification_id"], unique=False)
+    op.create_table(
+        "outbound_messages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notification_id", sa.Uuid(), nullable=True),
+        sa.Column(
+            "channel",
+            sa.Enum("sms", "email", name="channel", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("recipient", sa.Text(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=False),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_attempt_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["notification_id"],
+            ["notifications.id"],
+            name=op.f("fk_outbound_messages_notification_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_outbound_messages")),
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_next_attempt_at"),
+        "outbound_messages",
+        ["next_attempt_at"],
+        unique=False,
+        postgresql_where=sa.text("sent_at IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_outbound_messages_notification_id"),
+        "outbound_messages",
+        ["notification_id"],
+        unique=False,
+    )
+    op.create_table(
+        "transactions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "transfer",
+                "qr",
+                "bill",
+                "topup",
+                "invest",
+                "financing",
+                "donation",
+                "zakat",
+                "card_payment",
+                name="transactiontype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "direction",
+            sa.Enum("debit", "credit", name="direction", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "pending",
+                "success",
+                "failed",
+                "reversed",
+                name="transactionstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("fee", sa.BigInteger(), nullable=False),
+        sa.Column("counterparty", sa.Text(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("meta", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("related_transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("quote_id", sa.Uuid(), nullable=True),
+        sa.Column("idempotency_key", sa.Text(), nullable=True),
+        sa.Column("is_outgoing", sa.Boolean(), nullable=False),
+        sa.Column("partner_reference", sa.Text(), nullable=True),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("check_count", sa.BigInteger(), nullable=False),
+        sa.Column("not_found_since", sa.DateTime(timezone=True), nullable=True),
+        sa.CheckConstraint(
+            "amount >= 0 AND fee >= 0", name=op.f("ck_transactions_amounts_not_negative")
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_transactions_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_transactions_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["related_transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_transactions_related_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_transactions")),
+        sa.UniqueConstraint(
+            "customer_id",
+            "idempotency_key",
+            name=op.f("uq_transactions_customer_id_idempotency_key"),
+        ),
+        sa.UniqueConstraint("quote_id", name=op.f("uq_transactions_quote_id")),
+        sa.UniqueConstraint("reference", name=op.f("uq_transactions_reference")),
+    )
+    op.create_index(
+        op.f("ix_transactions_account_id_created_at_id"),
+        "transactions",
+        ["account_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_customer_id_created_at_id"),
+        "transactions",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_transactions_next_check_at"),
+        "transactions",
+        ["next_check_at"],
+        unique=False,
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "ledger_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=True),
+        sa.Column("bank_account", sa.Text(), nullable=True),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "(account_id IS NULL) <> (bank_account IS NULL)",
+            name=op.f("ck_ledger_entries_one_account"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_ledger_entries_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_ledger_entries_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_ledger_entries")),
+        info={"append_only": True},
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_account_id_created_at"),
+        "ledger_entries",
+        ["account_id", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("account_id IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_bank_account_created_at"),
+        "ledger_entries",
+        ["bank_account", "created_at"],
+        unique=False,
+        postgresql_where=sa.text("bank_account IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_ledger_entries_transaction_id"), "ledger_entries", ["transaction_id"], unique=False
+    )
+    for name in APPEND_ONLY_TABLES:
+        op.execute(
+            f"CREATE TRIGGER {name}_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON {name} "
+            "FOR EACH STATEMENT EXECUTE FUNCTION refuse_modification()"
+        )

@@ -1,0 +1,61 @@
+"""Fixed-window rate limits, counted in PostgreSQL so that every API process shares them."""
+
+from dataclasses import dataclass
+from datetime import datetime, timedelta
+
+import sqlalchemy as sa
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Mapped, mapped_column
+
+from wafira.clock import get_current_time
+from wafira.database import Base, db
+from wafira.errors import RateLimitedError
+from wafira.hashing import hash_token
+
+
+class RateLimitCounter(Base):
+    __tablename__ = "rate_limit_counters"
+
+    key: Mapped[str] = mapped_column(primary_key=True)
+    request_count: Mapped[int]
+    resets_at: Mapped[datetime] = mapped_column(index=True)
+
+
+@dataclass(frozen=True)
+class RateLimit:
+    name: str
+    max_request_count: int
+    window: timedelta
+
+
+def enforce_rate_limit(limit: RateLimit, subject: object) -> None:
+    """Count one request by `subject` in the current transaction.
+
+    The count is rolled back with a refused request. Where refusals must count too, as for
+    guesses, commit right after this call.
+    """
+    now = get_current_time()
+    is_expired = RateLimitCounter.resets_at <= now
+    request_count, resets_at = db.session.execute(
+        insert(RateLimitCounter)
+        .values(
+            key=f"{limit.name}:{hash_token(str(subject))}",
+            request_count=1,
+            resets_at=now + limit.window,
+        )
+        .on_conflict_do_update(
+            index_elements=[RateLimitCounter.key],
+            set_={
+                "request_count": sa.case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
+                "resets_at": sa.case(
+                    (is_expired, now + limit.window), else_=RateLimitCounter.resets_at
+                ),
+            },
+        )
+        .returning(RateLimitCounter.request_count, RateLimitCounter.resets_at)
+    ).one()
+    if request_count > limit.max_request_count:
+        raise RateLimitedError(
+            f"Rate limit {limit.name} allows {limit.max_request_count} requests per {limit.window}",
+            retry_at=resets_at,
+        )
