@@ -1,0 +1,58 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { NavigationContainer } from '@react-navigation/native';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { useMemo } from 'react';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ErrorBoundary, ToastHost } from './components/common';
+import { useAppServices } from './hooks/useAppServices';
+import { FeaturesContext } from './hooks/useFeatures';
+import { FEATURES } from './navigation/features';
+import { RootNavigator } from './navigation/RootNavigator';
+import { persistOptions, queryClient } from './services/api';
+import { DeviceContext, useDevice, type DeviceAdapters } from './services/device';
+import { createNavigationTheme, createPaperTheme, useTheme } from './theme';
+
+function AppContent() {
+  const { colors, isDark } = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(colors, isDark), [colors, isDark]);
+  const isReady = useAppServices(useDevice());
+  if (!isReady) {
+    return null;
+  }
+  return (
+    <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+      <NavigationContainer theme={navigationTheme}>
+        <BottomSheetModalProvider>
+          <RootNavigator />
+        </BottomSheetModalProvider>
+      </NavigationContainer>
+      <ToastHost />
+    </PersistQueryClientProvider>
+  );
+}
+
+export function App({ deviceAdapters }: { deviceAdapters: DeviceAdapters }) {
+  const { colors, isDark } = useTheme();
+  const paperTheme = useMemo(() => createPaperTheme(colors, isDark), [colors, isDark]);
+  return (
+    <GestureHandlerRootView style={[styles.root, { backgroundColor: colors.background }]}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <SafeAreaProvider>
+        <DeviceContext value={deviceAdapters}>
+          <FeaturesContext value={FEATURES}>
+            <PaperProvider theme={paperTheme}>
+              <ErrorBoundary>
+                <AppContent />
+              </ErrorBoundary>
+            </PaperProvider>
+          </FeaturesContext>
+        </DeviceContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

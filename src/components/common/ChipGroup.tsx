@@ -1,0 +1,55 @@
+import { StyleSheet } from 'react-native';
+import { applyOpacity, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ChoiceProps<Value> {
+  options: readonly { value: Value; label: string; description?: string }[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}
+
+/** One choice among a few short options, wrapping onto more lines. */
+export function ChipGroup<Value extends string | number>({
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>) {
+  const { colors } = useTheme();
+  const selectedStyle = {
+    borderColor: colors.accent,
+    backgroundColor: applyOpacity(colors.accent, 0.12),
+  };
+  const idleStyle = { borderColor: colors.border, backgroundColor: colors.surface };
+  return (
+    <Row gap="sm" role="radiogroup" style={styles.group}>
+      {options.map((option) => (
+        <Touchable
+          key={option.value}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={[styles.chip, option.value === value ? selectedStyle : idleStyle]}
+        >
+          <Text variant="label" color={option.value === value ? 'accent' : 'textSecondary'}>
+            {option.label}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexWrap: 'wrap' },
+  chip: {
+    flexGrow: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderRadius: radii.control,
+  },
+});

@@ -1,0 +1,52 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
+import { QueryView } from './QueryView';
+import { SkeletonRows } from './Skeleton';
+import { ErrorState, StateMessage, type StateMessageProps } from './StateMessage';
+import { useRefreshControl } from './useRefreshControl';
+
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'renderItem' | 'ListHeaderComponent' | 'extraData'
+> {
+  query: UseInfiniteQueryResult<Item[]>;
+  empty: StateMessageProps;
+}
+
+/** The list of a `usePagedQuery`, with every state. Put it in a `Screen` with `layout="fill"`. */
+export function PagedList<Item extends { id: string }>({
+  query,
+  empty,
+  ...listProps
+}: PagedListProps<Item>) {
+  const refreshControl = useRefreshControl(query.refetch);
+  const footer = query.isFetchNextPageError ? (
+    <ErrorState error={query.error} onRetry={query.fetchNextPage} />
+  ) : (
+    query.isFetchingNextPage && <SkeletonRows rowCount={2} />
+  );
+  return (
+    <FlashList
+      data={query.data}
+      keyExtractor={(item) => item.id}
+      onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
+      ListEmptyComponent={
+        <QueryView query={query} skeleton={<SkeletonRows rowCount={8} />}>
+          {() => <StateMessage {...empty} />}
+        </QueryView>
+      }
+      ListFooterComponent={footer || null}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
+});

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { spacing, useTheme } from '../../theme';
+import { Column } from './Layout';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useRefreshControl } from './useRefreshControl';
+
+export interface ScreenProps extends Partial<ScreenHeaderProps> {
+  /** `scroll` adds gutters and gaps; `fill` leaves both, and scrolling, to a list or a camera. */
+  layout?: 'scroll' | 'fill';
+  /** The primary button, kept above the keyboard. */
+  footer?: ReactNode;
+  /** Drawn behind everything, under the status bar too. */
+  backdrop?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function Screen(props: ScreenProps) {
+  const { title, layout = 'scroll', footer, backdrop, onRefresh, children, ...headerProps } = props;
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const refreshControl = useRefreshControl(onRefresh);
+  const paddingBottom = headerProps.kind === 'tab' ? 0 : insets.bottom;
+  return (
+    // Android draws edge to edge and so does not resize the window: both platforms pad.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colors.background }]}
+    >
+      {backdrop}
+      <View style={[styles.fill, { paddingTop: insets.top, paddingBottom }]}>
+        <OfflineBanner />
+        {title !== undefined && <ScreenHeader title={title} {...headerProps} />}
+        {layout === 'scroll' ? (
+          <ScrollView
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {!!footer && (
+          <Column gap="md" style={styles.footer}>
+            {footer}
+          </Column>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: spacing.lg,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.gutter,
+  },
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.gutter,
+  },
+});

@@ -1,0 +1,101 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBackHandler } from '../../hooks/useBackHandler';
+import { radii, spacing, useTheme } from '../../theme';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface SheetProps {
+  title?: string;
+  /** While true, the customer cannot close the sheet. */
+  isBusy?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Opens on mount: render it as `{isOpen && <Sheet onClose={…}>}`. Text fields belong on a screen.
+ * It is hidden while another screen covers its own.
+ */
+export function Sheet(props: SheetProps) {
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
+}
+
+function PresentedSheet({ title, isBusy, onClose, children }: SheetProps) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const modal = useRef<BottomSheetModal>(null);
+  const isMounted = useRef(false);
+
+  // After `dismiss()` on a modal that is not presented, `present()` does nothing; so never call it.
+  useEffect(() => {
+    isMounted.current = true;
+    Keyboard.dismiss();
+    modal.current?.present();
+    return () => {
+      isMounted.current = false;
+    };
+  }, []);
+  useBackHandler(() => !isBusy && onClose());
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.7}
+        pressBehavior={isBusy ? 0 : 'close'}
+      />
+    ),
+    [isBusy]
+  );
+
+  return (
+    <BottomSheetModal
+      ref={modal}
+      // The library also reports the dismissal that follows an unmount.
+      onDismiss={() => isMounted.current && onClose()}
+      enablePanDownToClose={!isBusy}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      accessible={false}
+      accessibilityRole="none"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
+      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textMuted }]}
+    >
+      <BottomSheetScrollView>
+        <Column
+          gap="lg"
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={isBusy ? undefined : onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
+        >
+          {!!title && (
+            <Text variant="header" align="center" role="heading">
+              {title}
+            </Text>
+          )}
+          {children}
+        </Column>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: radii.hero, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  handle: { width: 36, opacity: 0.5 },
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});

@@ -1,0 +1,5 @@
+import { useApiQuery } from './useApiQuery';
+
+export function useAccounts() {
+  return useApiQuery('/accounts', {}, { isPersisted: true });
+}

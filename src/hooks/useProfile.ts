@@ -1,0 +1,5 @@
+import { useApiQuery } from './useApiQuery';
+
+export function useProfile() {
+  return useApiQuery('/profile', {}, { isPersisted: true });
+}

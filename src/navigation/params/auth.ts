@@ -1,0 +1,5 @@
+export type AuthParamList = {
+  Welcome: undefined;
+  Activation: undefined;
+  SignIn: undefined;
+};

@@ -1,0 +1,3 @@
+export type HistoryParamList = {
+  History: undefined;
+};

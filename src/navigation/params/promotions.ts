@@ -1,0 +1,1 @@
+export type PromotionsParamList = object;

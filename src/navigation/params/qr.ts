@@ -1,0 +1,4 @@
+export type QrParamList = {
+  QrScanner: undefined;
+  QrAmount: { payload: string };
+};

@@ -1,0 +1,5 @@
+export * from './ApiError';
+export * from './client';
+export * from './liveUpdates';
+export * from './queryClient';
+export type * from './types';

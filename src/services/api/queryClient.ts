@@ -1,0 +1,36 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
+import { customerStorage } from '../customerStorage';
+import { isRefusal } from './ApiError';
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 15_000,
+      retry: (failureCount, error) => !isRefusal(error) && failureCount < 1,
+      refetchOnReconnect: 'always',
+    },
+    // A request made offline fails at once; it is never queued to run later by itself.
+    // Variables can hold a PIN, so a finished mutation is not kept.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/** Only queries that opt in with `isPersisted` reach the device's storage. */
+export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
+  persister: createAsyncStoragePersister({ storage: customerStorage, key: 'queries' }),
+  maxAge: Infinity,
+  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
+  dehydrateOptions: {
+    shouldDehydrateQuery: (query) => !!query.meta?.isPersisted && query.state.data !== undefined,
+    shouldDehydrateMutation: () => false,
+  },
+};
+
+/** Refetches the GET requests whose path starts with `pathPrefix`. */
+export function invalidatePath(pathPrefix: string): Promise<void> {
+  return queryClient.invalidateQueries({
+    predicate: (query) => String(query.queryKey[0]).startsWith(pathPrefix),
+  });
+}
