@@ -211,6 +211,51 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_quotes_expires_at"), "quotes", ["expires_at"], unique=False)
     op.create_table(
+        "reviews",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("kind", sa.Text(), nullable=False),
+        sa.Column("subject_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("summary", sa.Text(), nullable=False),
+        sa.Column("search_text", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("open", "closed", name="reviewstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("closed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_reviews_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reviews")),
+        sa.UniqueConstraint("kind", "subject_id", name=op.f("uq_reviews_kind_subject_id")),
+    )
+    op.create_index(
+        op.f("ix_reviews_created_at_id"),
+        "reviews",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(op.f("ix_reviews_customer_id"), "reviews", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_reviews_kind_created_at_id"),
+        "reviews",
+        ["kind", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_index(
+        op.f("ix_reviews_search_text"),
+        "reviews",
+        ["search_text"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"search_text": "gin_trgm_ops"},
+        postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
         "verifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
