@@ -7,7 +7,7 @@ from sqlalchemy.dialects import postgresql
 revision = "0002"
 down_revision = "0001"
 
-APPEND_ONLY_TABLES = ["ledger_entries"]
+APPEND_ONLY_TABLES = ["gold_movements", "ledger_entries"]
 
 
 def upgrade() -> None:
@@ -69,6 +69,25 @@ def upgrade() -> None:
         ["national_id"],
         unique=True,
         postgresql_where=sa.text("kyc_status = 'approved'"),
+    )
+    op.create_table(
+        "gold_prices",
+        sa.Column("at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("buy_per_gram", sa.BigInteger(), nullable=False),
+        sa.Column("sell_per_gram", sa.BigInteger(), nullable=False),
+        sa.Column("is_plausible", sa.Boolean(), nullable=False),
+        sa.CheckConstraint(
+            "sell_per_gram BETWEEN 1 AND buy_per_gram",
+            name=op.f("ck_gold_prices_spread_not_negative"),
+        ),
+        sa.PrimaryKeyConstraint("at", name=op.f("pk_gold_prices")),
+    )
+    op.create_index(
+        op.f("ix_gold_prices_at"),
+        "gold_prices",
+        ["at"],
+        unique=False,
+        postgresql_where=sa.text("is_plausible"),
     )
     op.create_table(
         "product_settings",
@@ -153,6 +172,58 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_customer_sessions_customer_id"), "customer_sessions", ["customer_id"], unique=False
+    )
+    op.create_table(
+        "gold_holdings",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("free_grams", sa.Numeric(precision=18, scale=4), nullable=False),
+        sa.Column("reserved_grams", sa.Numeric(precision=18, scale=4), nullable=False),
+        sa.Column("pledged_grams", sa.Numeric(precision=18, scale=4), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "least(free_grams, reserved_grams, pledged_grams, cost) >= 0",
+            name=op.f("ck_gold_holdings_not_negative"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_gold_holdings_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gold_holdings")),
+        sa.UniqueConstraint("customer_id", name=op.f("uq_gold_holdings_customer_id")),
+    )
+    op.create_table(
+        "gold_movements",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "source",
+            sa.Enum("free", "reserved", "pledged", name="goldbucket", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column(
+            "destination",
+            sa.Enum("free", "reserved", "pledged", name="goldbucket", native_enum=False, length=40),
+            nullable=True,
+        ),
+        sa.Column("grams", sa.Numeric(precision=18, scale=4), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("cause_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("grams > 0", name=op.f("ck_gold_movements_grams_positive")),
+        sa.CheckConstraint(
+            "source IS DISTINCT FROM destination", name=op.f("ck_gold_movements_buckets_differ")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_gold_movements_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_gold_movements")),
+        info={"append_only": True},
+    )
+    op.create_index(
+        op.f("ix_gold_movements_customer_id_created_at_id"),
+        "gold_movements",
+        ["customer_id", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "notifications",
