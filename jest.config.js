@@ -1,4 +1,4 @@
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   resolver: 'react-native-reanimated/jest/resolver.js',
@@ -7,6 +7,18 @@ module.exports = {
   transform: { '\\.ttf$': '@react-native/jest-preset/jest/assetFileTransformer.js' },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native|@react-navigation|@gorhom|@shopify|@dr.pogodin|uuid|adhan|react-error-boundary))',
+  ],
+};
+
+module.exports = {
+  projects: [
+    { ...sharedConfig, displayName: 'ios', testPathIgnorePatterns: ['\\.android\\.test\\.'] },
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+      testMatch: ['**/entry.test.tsx', '**/*.android.test.ts?(x)'],
+    },
   ],
   // The first render in a file also transforms React Native's lazily loaded modules.
   testTimeout: 120_000,

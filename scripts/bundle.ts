@@ -1,0 +1,111 @@
+// `npm run bundle`: what can be checked of a phone build without Android's or Apple's tools.
+import { execFileSync } from 'node:child_process';
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { dirname, join, relative } from 'node:path';
+import logins from '../dev/logins.json';
+
+const OUTPUT_DIRECTORY = '.cache/bundle';
+const MAX_CODE_BYTE_COUNT = 7_000_000;
+const DEVELOPMENT_PATH_PATTERN = /(^|\/)(dev|e2e)\/|node_modules\/react-(native-web|dom)\//;
+const QURAN_PATH_PATTERN = /src\/components\/worship\/.*generated\/.*(quran|surah)/i;
+
+// The package has a compiler for these hosts only.
+const HERMESC_DIRECTORIES: Record<string, string> = {
+  'linux-x64': 'linux64-bin',
+  'darwin-x64': 'osx-bin',
+  'darwin-arm64': 'osx-bin',
+};
+
+function runReactNative(...commandArguments: string[]): void {
+  execFileSync('node_modules/.bin/react-native', commandArguments, {
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+}
+
+function listSourcePaths(bundlePath: string): string[] {
+  return (JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as { sources: string[] }).sources;
+}
+
+function checkNoDevelopmentCode(bundlePath: string): void {
+  const code = readFileSync(bundlePath, 'utf8');
+  const testLogins = [
+    ...logins.customers.map((customer) => customer.phone),
+    ...logins.staff.map((staff) => staff.password),
+  ];
+  const findings = [
+    ...listSourcePaths(bundlePath).filter((path) =>
+      DEVELOPMENT_PATH_PATTERN.test(relative('.', path))
+    ),
+    ...testLogins.filter((login) => code.includes(login)),
+  ];
+  if (findings.length > 0) {
+    throw new Error(`${bundlePath} holds development code or data: ${findings.join(', ')}`);
+  }
+}
+
+/** Metro writes one module a line, so a line of Arabic escapes or verses is a Qur'an module. */
+function measureCode(bundlePath: string): number {
+  const quranByteCount = listSourcePaths(bundlePath)
+    .filter((path) => QURAN_PATH_PATTERN.test(path))
+    .reduce((sum, path) => sum + statSync(path).size, 0);
+  return statSync(bundlePath).size - quranByteCount;
+}
+
+function compileBytecode(bundlePath: string): string {
+  const directory = HERMESC_DIRECTORIES[`${process.platform}-${process.arch}`];
+  if (!directory) {
+    return 'not compiled on this host';
+  }
+  const compilerPath = join(
+    dirname(require.resolve('hermes-compiler/package.json')),
+    'hermesc',
+    directory,
+    'hermesc'
+  );
+  execFileSync(
+    compilerPath,
+    ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath],
+    { stdio: 'inherit' }
+  );
+  return formatMegabytes(statSync(`${bundlePath}.hbc`).size);
+}
+
+function formatMegabytes(byteCount: number): string {
+  return `${(byteCount / 1e6).toFixed(1)} MB`;
+}
+
+mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+runReactNative('config');
+for (const platform of ['android', 'ios']) {
+  const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.js`);
+  runReactNative(
+    'codegen',
+    '--platform',
+    platform,
+    '--outputPath',
+    join(OUTPUT_DIRECTORY, platform)
+  );
+  runReactNative(
+    'bundle',
+    '--platform',
+    platform,
+    '--dev',
+    'false',
+    '--minify',
+    'true',
+    '--entry-file',
+    'index.js',
+    '--bundle-output',
+    bundlePath,
+    '--sourcemap-output',
+    `${bundlePath}.map`
+  );
+  checkNoDevelopmentCode(bundlePath);
+  const codeByteCount = measureCode(bundlePath);
+  console.log(
+    `${platform}: ${formatMegabytes(codeByteCount)} without the Qur'an; bytecode with it: ${compileBytecode(bundlePath)}`
+  );
+  if (codeByteCount > MAX_CODE_BYTE_COUNT) {
+    throw new Error(`${bundlePath} exceeds ${MAX_CODE_BYTE_COUNT} bytes without the Qur'an`);
+  }
+}
