@@ -226,6 +226,34 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "kyc_documents",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("uploaded_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "id_card",
+                "selfie",
+                "income_proof",
+                name="documenttype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("content_type", sa.Text(), nullable=False),
+        sa.Column("storage_path", sa.Text(), nullable=False),
+        sa.Column("is_verified", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_kyc_documents_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_kyc_documents")),
+    )
+    op.create_index(
+        op.f("ix_kyc_documents_customer_id"), "kyc_documents", ["customer_id"], unique=False
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),

@@ -8,21 +8,28 @@ const DEVICE_TIMEOUT_MILLISECONDS = 3_000;
 
 interface ScannerCameraProps extends Omit<QrScannerProps, 'onScan'> {
   output: CameraOutput;
+  position?: 'front' | 'back';
 }
 
-export function ScannerCamera({ output, isActive, isTorchOn, onError }: ScannerCameraProps) {
-  const device = useCameraDevice('back');
+export function ScannerCamera({
+  output,
+  position = 'back',
+  isActive,
+  isTorchOn,
+  onError,
+}: ScannerCameraProps) {
+  const device = useCameraDevice(position);
 
   useEffect(() => {
     if (device) {
       return undefined;
     }
     const timer = setTimeout(
-      () => onError(new Error('No back camera')),
+      () => onError(new Error(`No ${position} camera`)),
       DEVICE_TIMEOUT_MILLISECONDS
     );
     return () => clearTimeout(timer);
-  }, [device, onError]);
+  }, [device, onError, position]);
 
   if (!device) {
     return null;

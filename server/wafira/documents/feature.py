@@ -1,0 +1,4 @@
+from wafira.documents.routes import router
+from wafira.feature import Feature
+
+FEATURE = Feature(routers=[router])
