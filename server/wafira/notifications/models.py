@@ -23,7 +23,10 @@ class Channel(StrEnum):
 
 class Notification(Base):
     __tablename__ = "notifications"
-    __table_args__ = (sa.Index(None, "customer_id", "created_at", "id"),)
+    __table_args__ = (
+        sa.Index(None, "customer_id", "created_at", "id"),
+        sa.Index(None, "customer_id", postgresql_where=sa.text("read_at IS NULL")),
+    )
 
     id: Mapped[PrimaryKey]
     created_at: Mapped[CreatedAt]
@@ -33,6 +36,16 @@ class Notification(Base):
     body: Mapped[JsonObject]
     link: Mapped[JsonObject | None]
     read_at: Mapped[datetime | None]
+
+
+class MutedCategory(Base):
+    """A category whose notifications are stored as read and are not pushed."""
+
+    __tablename__ = "muted_notification_categories"
+    __table_args__ = (sa.CheckConstraint("category <> 'security'", name="not_security"),)
+
+    customer_id: Mapped[CustomerId] = mapped_column(primary_key=True)
+    category: Mapped[NotificationCategory] = mapped_column(primary_key=True)
 
 
 class OutboundMessage(Base):

@@ -2,14 +2,29 @@
 
 from uuid import UUID
 
+import sqlalchemy as sa
 from pydantic import Field
 
 from wafira.api.schemas import ApiModel, LocalizedText
+from wafira.clock import get_current_time
 from wafira.customers.models import Customer
-from wafira.database import db
+from wafira.database import Base, db, execute_core, generate_id
 from wafira.live.events import publish_event
 from wafira.notifications.messages import queue_message
-from wafira.notifications.models import Channel, Notification, NotificationCategory
+from wafira.notifications.models import Channel, MutedCategory, Notification, NotificationCategory
+
+notifications = Base.metadata.tables[Notification.__tablename__]
+muted_categories = MutedCategory.__table__
+
+IS_MUTED = sa.exists().where(
+    muted_categories.c.customer_id == sa.bindparam("recipient_id"),
+    muted_categories.c.category == sa.bindparam("mutable_category"),
+)
+INSERT_NOTIFICATION = (
+    sa.insert(notifications)
+    .values(read_at=sa.case((IS_MUTED, sa.bindparam("now", type_=notifications.c.read_at.type))))
+    .returning(notifications.c.read_at)
+)
 
 
 class AppLink(ApiModel):
@@ -23,12 +38,14 @@ def create_receipt_link(transaction_id: UUID) -> AppLink:
     return AppLink(screen="Receipt", params={"transactionId": str(transaction_id)})
 
 
-def queue_copies(notification: Notification) -> None:
-    customer = db.session.get_one(Customer, notification.customer_id)
-    subject, text = notification.title[customer.language], notification.body[customer.language]
-    queue_message(Channel.SMS, customer.phone, subject, text, notification.id)
+def queue_copies(
+    notification_id: UUID, customer_id: UUID, title: LocalizedText, body: LocalizedText
+) -> None:
+    customer = db.session.get_one(Customer, customer_id)
+    subject, text = getattr(title, customer.language), getattr(body, customer.language)
+    queue_message(Channel.SMS, customer.phone, subject, text, notification_id)
     if customer.email:
-        queue_message(Channel.EMAIL, customer.email, subject, text, notification.id)
+        queue_message(Channel.EMAIL, customer.email, subject, text, notification_id)
 
 
 def notify_customer(
@@ -40,17 +57,29 @@ def notify_customer(
     link: AppLink | None = None,
     is_urgent: bool = False,
 ) -> UUID:
-    """Return the notification's id. A security or urgent one also goes by SMS and e-mail."""
-    notification = Notification(
-        customer_id=customer_id,
-        category=category,
-        title=title.model_dump(),
-        body=body.model_dump(),
-        link=link.model_dump() if link else None,
-    )
-    db.session.add(notification)
-    db.session.flush()
-    publish_event(customer_id, "notification", id=str(notification.id))
-    if is_urgent or category is NotificationCategory.SECURITY:
-        queue_copies(notification)
-    return notification.id
+    """Return the notification's id.
+
+    A security or urgent notification ignores muting, and also goes by SMS and e-mail.
+    """
+    notification_id, now = generate_id(), get_current_time()
+    is_mandatory = is_urgent or category is NotificationCategory.SECURITY
+    read_at = execute_core(
+        INSERT_NOTIFICATION,
+        {
+            "id": notification_id,
+            "created_at": now,
+            "customer_id": customer_id,
+            "category": category,
+            "title": title.model_dump(),
+            "body": body.model_dump(),
+            "link": link.model_dump() if link else None,
+            "recipient_id": customer_id,
+            "mutable_category": None if is_mandatory else category,
+            "now": now,
+        },
+    ).scalar_one()
+    if read_at is None:
+        publish_event(customer_id, "notification", id=str(notification_id))
+    if is_mandatory:
+        queue_copies(notification_id, customer_id, title, body)
+    return notification_id

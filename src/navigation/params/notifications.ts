@@ -1,1 +1,4 @@
-export type NotificationsParamList = object;
+export type NotificationsParamList = {
+  Inbox: undefined;
+  NotificationSettings: undefined;
+};

@@ -254,6 +254,34 @@ def upgrade() -> None:
         op.f("ix_kyc_documents_customer_id"), "kyc_documents", ["customer_id"], unique=False
     )
     op.create_table(
+        "muted_notification_categories",
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "security",
+                "transaction",
+                "reminder",
+                "application",
+                name="notificationcategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.CheckConstraint(
+            "category <> 'security'", name=op.f("ck_muted_notification_categories_not_security")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"],
+            ["customers.id"],
+            name=op.f("fk_muted_notification_categories_customer_id"),
+        ),
+        sa.PrimaryKeyConstraint(
+            "customer_id", "category", name=op.f("pk_muted_notification_categories")
+        ),
+    )
+    op.create_table(
         "notifications",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -279,6 +307,13 @@ def upgrade() -> None:
             ["customer_id"], ["customers.id"], name=op.f("fk_notifications_customer_id")
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_customer_id"),
+        "notifications",
+        ["customer_id"],
+        unique=False,
+        postgresql_where=sa.text("read_at IS NULL"),
     )
     op.create_index(
         op.f("ix_notifications_customer_id_created_at_id"),
