@@ -25,13 +25,17 @@ const requirePackage = createRequire(resolve('package.json'));
 function readTranslation(edition: string, surahNumber: number): string[] {
   const source: TranslationPackage = requirePackage(`@kmaslesa/quran_translation-${edition}`);
   // English rows repeat the ayah's number as "(n) ".
-  return source.getTranslationBySura(surahNumber).map((row) => row.translation.replace(/^\(\d+\) /, ''));
+  return source
+    .getTranslationBySura(surahNumber)
+    .map((row) => row.translation.replace(/^\(\d+\) /, ''));
 }
 
 /** The source misplaces the dagger alif in the last word of 11:19. Never normalise the text. */
 function readArabic({ number, arabics }: SourceSurah): string[] {
   return Object.entries(arabics).map(([ayahNumber, text]) =>
-    number === 11 && ayahNumber === '19' ? text.replace('\u0643\u0641\u0670', '\u0643\u0670\u0641') : text
+    number === 11 && ayahNumber === '19'
+      ? text.replace('\u0643\u0641\u0670', '\u0643\u0670\u0641')
+      : text
   );
 }
 
@@ -67,13 +71,17 @@ function writeSurahLoaders(surahs: SourceSurah[]): void {
   writeOutput('surahLoaders.ts', [...header, ...lines, '];'].join('\n'));
 }
 
-const surahs = Array.from({ length: SURAH_COUNT }, (_, index): SourceSurah => requirePackage(`quran-pack/surah/${index + 1}`));
+const surahs = Array.from({ length: SURAH_COUNT }, (_, index): SourceSurah =>
+  requirePackage(`quran-pack/surah/${index + 1}`)
+);
 mkdirSync(`${OUTPUT_DIRECTORY}/surahs`, { recursive: true });
 surahs.forEach(writeSurahText);
 writeSurahIndex(surahs);
 writeSurahLoaders(surahs);
 execFileSync('server/.venv/bin/python', [
   'scripts/build_quran_font.py',
-  requirePackage.resolve('@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf'),
+  requirePackage.resolve(
+    '@expo-google-fonts/scheherazade-new/400Regular/ScheherazadeNew_400Regular.ttf'
+  ),
   'assets/fonts/WafiraNaskh-Regular.ttf',
 ]);

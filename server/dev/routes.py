@@ -17,6 +17,7 @@ from wafira.auth.sessions import start_session
 from wafira.clock import get_current_time
 from wafira.database import JsonObject, db
 from wafira.jobs import publish_pending_tasks, run_job
+from wafira.partners.http import reset_circuit_breakers
 
 blueprint = Blueprint("dev", __name__, url_prefix="/dev")
 
@@ -54,6 +55,7 @@ def seed_test_logins() -> JsonObject:
 def reset_state() -> JsonObject:
     get_clock().set_offset(timedelta())
     call_simulator("POST", "/reset")
+    reset_circuit_breakers(current_app)
     clear_tables()
     seed_catalog()
     return get_time()

@@ -20,6 +20,7 @@ from wafira.auth.sessions import start_session
 from wafira.database import db
 from wafira.jobs import publish_pending_tasks, run_job
 from wafira.ledger.verification import find_mismatched_accounts, find_unbalanced_transactions
+from wafira.partners.http import reset_circuit_breakers
 
 
 @pytest.fixture(scope="session")
@@ -68,6 +69,7 @@ def app(session_app, session_clock, running_simulator):
     """The production application on an empty database. The ledger must balance afterwards."""
     session_clock.now = START_TIME
     running_simulator.simulator.reset()
+    reset_circuit_breakers(session_app)
     with session_app.app_context():
         clear_tables()
     yield session_app

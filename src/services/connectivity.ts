@@ -22,18 +22,20 @@ let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
 /** Probes the server, and keeps probing until it answers. */
 export async function checkServerHealth(): Promise<void> {
-  if (!healthUrl) {
+  const url = healthUrl;
+  if (!url) {
     return;
   }
-  const isServerReachable = await axios
-    .get(healthUrl, { timeout: HEALTH_TIMEOUT_MILLISECONDS })
-    .then(
-      () => true,
-      () => false
-    );
+  const isServerReachable = await axios.get(url, { timeout: HEALTH_TIMEOUT_MILLISECONDS }).then(
+    () => true,
+    () => false
+  );
+  if (url !== healthUrl) {
+    return;
+  }
   useConnectivity.setState({ isServerReachable });
   clearTimeout(retryTimer);
-  if (!isServerReachable && healthUrl) {
+  if (!isServerReachable) {
     retryTimer = setTimeout(checkServerHealth, HEALTH_RETRY_MILLISECONDS);
   }
 }

@@ -1,7 +1,4 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
-import type { PersistQueryClientOptions } from '@tanstack/react-query-persist-client';
-import { customerStorage } from '../customerStorage';
 import { isRefusal } from './ApiError';
 
 export const queryClient = new QueryClient({
@@ -16,17 +13,6 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always', gcTime: 0 },
   },
 });
-
-/** Only queries that opt in with `isPersisted` reach the device's storage. */
-export const persistOptions: Omit<PersistQueryClientOptions, 'queryClient'> = {
-  persister: createAsyncStoragePersister({ storage: customerStorage, key: 'queries' }),
-  maxAge: Infinity,
-  hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-  dehydrateOptions: {
-    shouldDehydrateQuery: (query) => !!query.meta?.isPersisted && query.state.data !== undefined,
-    shouldDehydrateMutation: () => false,
-  },
-};
 
 /** Refetches the GET requests whose path starts with `pathPrefix`. */
 export function invalidatePath(pathPrefix: string): Promise<void> {
