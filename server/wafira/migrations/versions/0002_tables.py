@@ -7,7 +7,7 @@ from sqlalchemy.dialects import postgresql
 revision = "0002"
 down_revision = "0001"
 
-APPEND_ONLY_TABLES = ["gold_movements", "ledger_entries"]
+APPEND_ONLY_TABLES = ["gold_movements", "incoming_transfers", "ledger_entries"]
 
 
 def upgrade() -> None:
@@ -141,6 +141,40 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_accounts_customer_id"), "accounts", ["customer_id"], unique=False)
     op.create_table(
+        "beneficiaries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("bank_code", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("nickname", sa.Text(), nullable=True),
+        sa.Column("is_saved", sa.Boolean(), nullable=False),
+        sa.Column("last_paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_beneficiaries_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_beneficiaries")),
+        sa.UniqueConstraint(
+            "customer_id",
+            "bank_code",
+            "account_number",
+            name=op.f("uq_beneficiaries_customer_id_bank_code_account_number"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_beneficiaries_customer_id"),
+        "beneficiaries",
+        ["customer_id"],
+        unique=False,
+        postgresql_where=sa.text("is_saved"),
+    )
+    op.create_index(
+        op.f("ix_beneficiaries_customer_id_last_paid_at"),
+        "beneficiaries",
+        ["customer_id", "last_paid_at"],
+        unique=False,
+    )
+    op.create_table(
         "customer_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -172,6 +206,18 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_customer_sessions_customer_id"), "customer_sessions", ["customer_id"], unique=False
+    )
+    op.create_table(
+        "daily_transfer_totals",
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_daily_transfer_totals_customer_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "customer_id", "business_date", name=op.f("pk_daily_transfer_totals")
+        ),
     )
     op.create_table(
         "gold_holdings",
@@ -587,6 +633,22 @@ def upgrade() -> None:
         ["next_check_at"],
         unique=False,
         postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_table(
+        "incoming_transfers",
+        sa.Column("partner_reference", sa.Text(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_incoming_transfers_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("partner_reference", name=op.f("pk_incoming_transfers")),
+        info={"append_only": True},
     )
     op.create_table(
         "ledger_entries",
