@@ -38,6 +38,9 @@ class Customer(Base):
         sa.Index(
             None, "national_id", unique=True, postgresql_where=sa.text("kyc_status = 'approved'")
         ),
+        sa.Index(
+            None, "full_name", postgresql_using="gin", postgresql_ops={"full_name": "gin_trgm_ops"}
+        ),
     )
 
     id: Mapped[PrimaryKey]

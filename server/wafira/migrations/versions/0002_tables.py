@@ -7,7 +7,7 @@ from sqlalchemy.dialects import postgresql
 revision = "0002"
 down_revision = "0001"
 
-APPEND_ONLY_TABLES = ["gold_movements", "incoming_transfers", "ledger_entries"]
+APPEND_ONLY_TABLES = ["audit_events", "gold_movements", "incoming_transfers", "ledger_entries"]
 
 
 def upgrade() -> None:
@@ -64,6 +64,14 @@ def upgrade() -> None:
         sa.UniqueConstraint("phone", name=op.f("uq_customers_phone")),
     )
     op.create_index(
+        op.f("ix_customers_full_name"),
+        "customers",
+        ["full_name"],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_ops={"full_name": "gin_trgm_ops"},
+    )
+    op.create_index(
         op.f("ix_customers_national_id"),
         "customers",
         ["national_id"],
@@ -106,6 +114,22 @@ def upgrade() -> None:
         op.f("ix_rate_limit_counters_resets_at"), "rate_limit_counters", ["resets_at"], unique=False
     )
     op.create_table(
+        "staff_members",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("full_name", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "role",
+            sa.Enum("reviewer", "administrator", name="staffrole", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("password_hash", sa.Text(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_members")),
+        sa.UniqueConstraint("email", name=op.f("uq_staff_members_email")),
+    )
+    op.create_table(
         "accounts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
@@ -140,6 +164,39 @@ def upgrade() -> None:
         sa.UniqueConstraint("number", name=op.f("uq_accounts_number")),
     )
     op.create_index(op.f("ix_accounts_customer_id"), "accounts", ["customer_id"], unique=False)
+    op.create_table(
+        "audit_events",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column("action", sa.Text(), nullable=False),
+        sa.Column("subject_id", sa.Text(), nullable=True),
+        sa.Column("customer_id", sa.Uuid(), nullable=True),
+        sa.Column("details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_audit_events_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_audit_events_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_events")),
+        info={"append_only": True},
+    )
+    op.create_index(
+        op.f("ix_audit_events_created_at_id"), "audit_events", ["created_at", "id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_audit_events_customer_id_created_at_id"),
+        "audit_events",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_audit_events_staff_id_created_at_id"),
+        "audit_events",
+        ["staff_id", "created_at", "id"],
+        unique=False,
+    )
     op.create_table(
         "beneficiaries",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -434,6 +491,20 @@ def upgrade() -> None:
         postgresql_using="gin",
         postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_where=sa.text("status = 'open'"),
+    )
+    op.create_table(
+        "staff_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff_members.id"], name=op.f("fk_staff_sessions_staff_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_staff_sessions")),
+    )
+    op.create_index(
+        op.f("ix_staff_sessions_staff_id"), "staff_sessions", ["staff_id"], unique=False
     )
     op.create_table(
         "verifications",
