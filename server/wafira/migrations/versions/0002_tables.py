@@ -12,6 +12,48 @@ APPEND_ONLY_TABLES = ["audit_events", "gold_movements", "incoming_transfers", "l
 
 def upgrade() -> None:
     op.create_table(
+        "billers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum(
+                "education",
+                "electricity_token",
+                "ewallet",
+                "electricity_bill",
+                "airtime",
+                "data",
+                "water",
+                "bpjs",
+                "internet",
+                name="billercategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("number_label_en", sa.Text(), nullable=False),
+        sa.Column("number_label_id", sa.Text(), nullable=False),
+        sa.Column(
+            "number_format",
+            sa.Enum("digits", "phone", name="numberformat", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("min_digit_count", sa.BigInteger(), nullable=False),
+        sa.Column("max_digit_count", sa.BigInteger(), nullable=False),
+        sa.Column("fee", sa.BigInteger(), nullable=False),
+        sa.Column("is_oldest_first", sa.Boolean(), nullable=False),
+        sa.Column("is_enabled", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_billers")),
+        sa.UniqueConstraint("code", name=op.f("uq_billers_code")),
+    )
+    op.create_index(op.f("ix_billers_category_name"), "billers", ["category", "name"], unique=False)
+    op.create_index(op.f("ix_billers_created_at_id"), "billers", ["created_at", "id"], unique=False)
+    op.create_table(
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -230,6 +272,86 @@ def upgrade() -> None:
         "beneficiaries",
         ["customer_id", "last_paid_at"],
         unique=False,
+    )
+    op.create_table(
+        "bill_inquiries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("biller_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "biller_type",
+            sa.Enum(
+                "education",
+                "electricity_token",
+                "ewallet",
+                "electricity_bill",
+                "airtime",
+                "data",
+                "water",
+                "bpjs",
+                "internet",
+                name="billercategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("biller_name", sa.Text(), nullable=False),
+        sa.Column("customer_no", sa.Text(), nullable=False),
+        sa.Column("customer_name", sa.Text(), nullable=False),
+        sa.Column("customer_details", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["biller_id"], ["billers.id"], name=op.f("fk_bill_inquiries_biller_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_bill_inquiries_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bill_inquiries")),
+    )
+    op.create_index(
+        op.f("ix_bill_inquiries_customer_id_biller_id_customer_no_expires_at"),
+        "bill_inquiries",
+        ["customer_id", "biller_id", "customer_no", "expires_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bill_inquiries_expires_at"), "bill_inquiries", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "biller_search_terms",
+        sa.Column(
+            "category",
+            sa.Enum(
+                "education",
+                "electricity_token",
+                "ewallet",
+                "electricity_bill",
+                "airtime",
+                "data",
+                "water",
+                "bpjs",
+                "internet",
+                name="billercategory",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("term", sa.Text(collation="C"), nullable=False),
+        sa.Column("all_terms", sa.Text(collation="C"), nullable=False),
+        sa.Column("biller_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["biller_id"], ["billers.id"], name=op.f("fk_biller_search_terms_biller_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "category", "term", "all_terms", "biller_id", name=op.f("pk_biller_search_terms")
+        ),
+    )
+    op.create_index(
+        op.f("ix_biller_search_terms_biller_id"), "biller_search_terms", ["biller_id"], unique=False
     )
     op.create_table(
         "customer_sessions",
@@ -493,6 +615,36 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'open'"),
     )
     op.create_table(
+        "saved_bill_numbers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("biller_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_number", sa.Text(), nullable=False),
+        sa.Column("nickname", sa.Text(), nullable=False),
+        sa.Column("known_bills", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("reminded_bill_keys", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["biller_id"], ["billers.id"], name=op.f("fk_saved_bill_numbers_biller_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_saved_bill_numbers_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_saved_bill_numbers")),
+        sa.UniqueConstraint(
+            "customer_id",
+            "biller_id",
+            "customer_number",
+            name=op.f("uq_saved_bill_numbers_customer_id_biller_id_customer_number"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_saved_bill_numbers_next_check_at"),
+        "saved_bill_numbers",
+        ["next_check_at"],
+        unique=False,
+    )
+    op.create_table(
         "staff_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -706,6 +858,36 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'pending'"),
     )
     op.create_table(
+        "bill_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("biller_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_number", sa.Text(), nullable=False),
+        sa.Column("inquiry_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["biller_id"], ["billers.id"], name=op.f("fk_bill_payments_biller_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_bill_payments_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["id"],
+            ["transactions.id"],
+            name=op.f("fk_bill_payments_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bill_payments")),
+        sa.UniqueConstraint("inquiry_id", name=op.f("uq_bill_payments_inquiry_id")),
+    )
+    op.create_index(
+        "ix_bill_payments_history",
+        "bill_payments",
+        ["customer_id", "biller_id", "customer_number", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "incoming_transfers",
         sa.Column("partner_reference", sa.Text(), nullable=False),
         sa.Column("transaction_id", sa.Uuid(), nullable=False),
@@ -762,6 +944,29 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_ledger_entries_transaction_id"), "ledger_entries", ["transaction_id"], unique=False
+    )
+    op.create_table(
+        "pending_bills",
+        sa.Column("biller_id", sa.Uuid(), nullable=False),
+        sa.Column("customer_number", sa.Text(), nullable=False),
+        sa.Column("bill_id", sa.Text(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["biller_id"], ["billers.id"], name=op.f("fk_pending_bills_biller_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_pending_bills_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint(
+            "biller_id", "customer_number", "bill_id", name=op.f("pk_pending_bills")
+        ),
+    )
+    op.create_index(
+        op.f("ix_pending_bills_transaction_id"), "pending_bills", ["transaction_id"], unique=False
     )
     for name in APPEND_ONLY_TABLES:
         op.execute(
