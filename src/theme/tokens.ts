@@ -65,6 +65,7 @@ export const fonts = {
   medium: 'PlusJakartaSans-Medium',
   semiBold: 'PlusJakartaSans-SemiBold',
   bold: 'PlusJakartaSans-Bold',
+  arabic: 'WafiraNaskh-Regular',
 };
 
 export const typography = {

@@ -1,1 +1,8 @@
-export type WorshipParamList = object;
+export type WorshipParamList = {
+  PublicWorship: undefined;
+  PrayerLocation: undefined;
+  PrayerSettings: undefined;
+  WorshipSources: undefined;
+  SurahList: undefined;
+  Surah: { surahNumber: number; ayahNumber?: number };
+};

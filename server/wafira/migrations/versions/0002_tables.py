@@ -547,6 +547,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "prayer_settings",
+        sa.Column(
+            "method",
+            sa.Enum(
+                "automatic",
+                "kemenag",
+                "umm_al_qura",
+                "muslim_world_league",
+                "singapore",
+                "egyptian",
+                "north_america",
+                name="prayermethod",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("city", sa.Text(), nullable=True),
+        sa.Column("lat", sa.Numeric(precision=4, scale=2), nullable=True),
+        sa.Column("lng", sa.Numeric(precision=5, scale=2), nullable=True),
+        sa.Column("reminders", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("hijri_offset_days", sa.BigInteger(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_prayer_settings_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("customer_id", name=op.f("pk_prayer_settings")),
+    )
+    op.create_table(
         "quotes",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -569,6 +599,17 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_quotes_expires_at"), "quotes", ["expires_at"], unique=False)
+    op.create_table(
+        "quran_bookmarks",
+        sa.Column("surah", sa.BigInteger(), nullable=False),
+        sa.Column("ayah", sa.BigInteger(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_quran_bookmarks_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("customer_id", name=op.f("pk_quran_bookmarks")),
+    )
     op.create_table(
         "reviews",
         sa.Column("id", sa.Uuid(), nullable=False),

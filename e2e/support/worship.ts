@@ -1,0 +1,28 @@
+import type { Locator } from '@playwright/test';
+import { expect, type Phone } from '.';
+
+export function findAyah(phone: Phone, ayahNumber: number): Locator {
+  const heading = phone.page.getByRole('heading', { name: `Ayah ${ayahNumber}`, exact: true });
+  return phone.page.getByTestId('ayah').filter({ has: heading });
+}
+
+/** Searches the surah list, from the Worship screen, and opens the row named `title`. */
+export async function openSurah(phone: Phone, query: string, title: string): Promise<void> {
+  await phone.tap("Qur'an");
+  await phone.fill('Search: Yasin, 18 or 2:255', query);
+  await phone.tap(title);
+}
+
+/** Waits until the ayah carries the bookmark and starts just below the screen's header. */
+export async function expectBookmarkAtTop(phone: Phone, ayahNumber: number): Promise<void> {
+  const ayah = findAyah(phone, ayahNumber);
+  await expect(ayah.getByText('Last read')).toBeInViewport();
+  const header = await phone.findControl('Text size').boundingBox();
+  const measureGap = async () =>
+    Math.abs((await ayah.boundingBox())!.y - header!.y - header!.height);
+  await expect.poll(measureGap).toBeLessThan(20);
+}
+
+export function listPendingReminders(phone: Phone) {
+  return phone.page.evaluate(() => window.wafiraPreview.device.getState().pendingReminders);
+}

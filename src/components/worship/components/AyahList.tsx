@@ -1,0 +1,98 @@
+import { FlashList, type ViewToken } from '@shopify/flash-list';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import { spacing } from '../../../theme';
+import { Button, Column, HeroCard, Text } from '../../common';
+import { formatSurahFacts } from '../utils/formatSurah';
+import { BASMALAH, findSurah, hasBasmalahHeader, type Surah, type SurahText } from '../utils/quran';
+import { saveBookmark } from '../worshipStore';
+import { ArabicText } from './ArabicText';
+import { AyahRow } from './AyahRow';
+
+// An ayah counts once it has filled a tenth of the screen, or shown whole, for half a second.
+const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 500 };
+
+/** Lets the last ayah scroll to the top, where it becomes the bookmark. */
+const FOOTER_HEIGHT_RATIO = 0.78;
+
+function SurahHeader({ surah }: { surah: Surah }) {
+  const { t } = useTranslation();
+  return (
+    <HeroCard kind="worship" style={styles.header}>
+      <Text variant="caption" color="onHeroMuted" align="center">
+        {`${t('worship.quran.surah', { surahNumber: surah.number })} · ${formatSurahFacts(surah)}`}
+      </Text>
+      <ArabicText fontSize={26} align="center">
+        {hasBasmalahHeader(surah) ? BASMALAH : surah.arabicName}
+      </ArabicText>
+    </HeroCard>
+  );
+}
+
+function SurahFooter({ surah }: { surah: Surah }) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const minHeight = useWindowDimensions().height * FOOTER_HEIGHT_RATIO;
+  const nextSurah = findSurah(surah.number + 1);
+  return (
+    <Column gap="md" style={[styles.footer, { minHeight }]}>
+      <Text variant="label" align="center">
+        {t('worship.quran.end', { surahName: surah.name })}
+      </Text>
+      {nextSurah && (
+        <Button
+          variant="secondary"
+          label={t('worship.quran.nextSurah', { surahName: nextSurah.name })}
+          onPress={() => navigation.replace('Surah', { surahNumber: nextSurah.number })}
+        />
+      )}
+      <Text variant="caption" color="textMuted" align="center">
+        {t('worship.quran.translationCredit')}
+      </Text>
+    </Column>
+  );
+}
+
+interface AyahListProps {
+  surah: Surah;
+  text: SurahText;
+  initialAyahNumber: number;
+  arabicFontSize: number;
+}
+
+/** Opens at `initialAyahNumber` and saves the first visible ayah as the bookmark. */
+export function AyahList({ surah, text, initialAyahNumber, arabicFontSize }: AyahListProps) {
+  const saveFirstAyah = ({ viewableItems }: { viewableItems: ViewToken<string>[] }) => {
+    const indexes = viewableItems.flatMap(({ index }) => index ?? []);
+    if (indexes.length > 0) {
+      saveBookmark(surah.number, Math.min(...indexes) + 1);
+    }
+  };
+  return (
+    <FlashList
+      data={text.arabic}
+      keyExtractor={(_, index) => String(index)}
+      renderItem={({ index }) => (
+        <AyahRow
+          surahNumber={surah.number}
+          ayahNumber={index + 1}
+          text={text}
+          arabicFontSize={arabicFontSize}
+        />
+      )}
+      initialScrollIndex={initialAyahNumber > 1 ? initialAyahNumber - 1 : undefined}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={saveFirstAyah}
+      ListHeaderComponent={<SurahHeader surah={surah} />}
+      ListFooterComponent={<SurahFooter surah={surah} />}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter },
+  header: { paddingTop: spacing.md, paddingBottom: 0, paddingHorizontal: spacing.md },
+  footer: { paddingTop: spacing.xl },
+});
