@@ -24,3 +24,21 @@ class InsufficientGoldError(ApiError):
             f"grams {grams} exceeds the available {available_grams}",
             available_grams=str(available_grams),
         )
+
+
+class GoldBelowMinimumError(ApiError):
+    code = "GOLD_BELOW_MINIMUM"
+
+    def __init__(self, minimum_grams: Decimal, minimum: int) -> None:
+        super().__init__(
+            f"grams is below the minimum {minimum_grams}",
+            minimum_grams=str(minimum_grams),
+            minimum=minimum,
+        )
+
+
+class GoldAboveMaximumError(ApiError):
+    code = "GOLD_ABOVE_MAXIMUM"
+
+    def __init__(self, maximum_grams: int) -> None:
+        super().__init__(f"grams is above the maximum {maximum_grams}", maximum_grams=maximum_grams)

@@ -10,6 +10,7 @@ from wafira.customers.locking import lock_customer
 from wafira.database import db
 from wafira.gold.errors import InsufficientGoldError
 from wafira.gold.models import GRAM_STEP, NO_GRAMS, GoldBucket, GoldHolding, GoldMovement
+from wafira.gold.prices import calculate_sell_value, find_latest_gold_price
 from wafira.live.events import publish_change
 from wafira.money import round_proceeds
 
@@ -133,3 +134,9 @@ def find_mismatched_gold_holdings() -> Sequence[UUID]:
         .group_by(GoldHolding.id)
         .having(sa.or_(*mismatches))
     ).all()
+
+
+def calculate_holding_value(holding: GoldHolding) -> int:
+    """Value every bucket at the latest sell price; pledged gold is still the customer's."""
+    price = find_latest_gold_price() if holding.grams else None
+    return calculate_sell_value(holding.grams, price) if price else 0

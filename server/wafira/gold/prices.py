@@ -1,25 +1,26 @@
 """Gold prices: stored by a job, and read without calling the partner."""
 
 import logging
-from datetime import datetime, timedelta
+from datetime import date, datetime, timedelta
 from decimal import Decimal
 
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 
-from wafira.clock import get_current_time
+from wafira.clock import get_current_time, to_business_date
 from wafira.database import db
 from wafira.errors import PartnerUnavailableError
 from wafira.gold.errors import GoldPauseReason, GoldTradingPausedError
 from wafira.gold.models import GoldPrice
 from wafira.gold.settings import GoldSettings
+from wafira.investing.charts import ChartRange, ValueChart, build_chart
 from wafira.live.events import EVERYONE_ROOM, publish_change
 from wafira.money import round_cost, round_proceeds
 from wafira.partners import market_data
 
 logger = logging.getLogger(__name__)
 
-REFRESH_INTERVAL = timedelta(seconds=30)
+REFRESH_INTERVAL = timedelta(minutes=1)
 MAX_CLOCK_SKEW = timedelta(minutes=1)
 
 SELECT_LAST_PRICE = (
@@ -110,3 +111,17 @@ def refresh_gold_price() -> None:
     if not is_plausible:
         logger.error("Gold tick is implausible", extra={"per_gram": tick.buyback_per_gram})
     store_gold_price(min(tick.at, now), tick.buyback_per_gram, is_plausible=is_plausible)
+
+
+def build_price_chart(chart_range: ChartRange) -> ValueChart:
+    def select_closing_price(day: sa.ColumnElement[date]) -> sa.Select[int]:
+        day_end = sa.func.timezone("Asia/Jakarta", sa.cast(day + 1, sa.DateTime))
+        return (
+            sa.select(GoldPrice.sell_per_gram)
+            .where(GoldPrice.is_plausible, GoldPrice.at < day_end)
+            .order_by(GoldPrice.at.desc())
+        )
+
+    first_time = db.session.scalar(sa.select(sa.func.min(GoldPrice.at)))
+    first_date = to_business_date(first_time) if first_time else None
+    return build_chart(chart_range, first_date, select_closing_price)

@@ -7,7 +7,14 @@ from sqlalchemy.dialects import postgresql
 revision = "0002"
 down_revision = "0001"
 
-APPEND_ONLY_TABLES = ["audit_events", "gold_movements", "incoming_transfers", "ledger_entries"]
+APPEND_ONLY_TABLES = [
+    "audit_events",
+    "bond_coupon_payments",
+    "fund_navs",
+    "gold_movements",
+    "incoming_transfers",
+    "ledger_entries",
+]
 
 
 def upgrade() -> None:
@@ -53,6 +60,32 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_billers_category_name"), "billers", ["category", "name"], unique=False)
     op.create_index(op.f("ix_billers_created_at_id"), "billers", ["created_at", "id"], unique=False)
+    op.create_table(
+        "bond_series",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("coupon_rate", sa.Numeric(precision=7, scale=6), nullable=False),
+        sa.Column("tax_rate", sa.Numeric(precision=7, scale=6), nullable=False),
+        sa.Column("tenor_months", sa.BigInteger(), nullable=False),
+        sa.Column("unit", sa.BigInteger(), nullable=False),
+        sa.Column("min_units", sa.BigInteger(), nullable=False),
+        sa.Column("max_units", sa.BigInteger(), nullable=False),
+        sa.Column("offer_start", sa.Date(), nullable=False),
+        sa.Column("offer_end", sa.Date(), nullable=False),
+        sa.Column("allotment_rate", sa.Numeric(precision=7, scale=6), nullable=True),
+        sa.CheckConstraint(
+            "allotment_rate BETWEEN 0 AND 1", name=op.f("ck_bond_series_allotment_is_fraction")
+        ),
+        sa.CheckConstraint(
+            "min_units BETWEEN 1 AND max_units", name=op.f("ck_bond_series_units_ordered")
+        ),
+        sa.CheckConstraint("offer_start <= offer_end", name=op.f("ck_bond_series_window_ordered")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bond_series")),
+        sa.UniqueConstraint("code", name=op.f("uq_bond_series_code")),
+    )
+    op.create_index(op.f("ix_bond_series_offer_end"), "bond_series", ["offer_end"], unique=False)
     op.create_table(
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -119,6 +152,42 @@ def upgrade() -> None:
         ["national_id"],
         unique=True,
         postgresql_where=sa.text("kyc_status = 'approved'"),
+    )
+    op.create_table(
+        "deposit_pool_incomes",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.Date(), nullable=False),
+        sa.Column("income_per_thousand", sa.Numeric(precision=8, scale=4), nullable=False),
+        sa.CheckConstraint(
+            "extract(day FROM month) = 1", name=op.f("ck_deposit_pool_incomes_first_of_month")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deposit_pool_incomes")),
+        sa.UniqueConstraint("month", name=op.f("uq_deposit_pool_incomes_month")),
+    )
+    op.create_table(
+        "funds",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("code", sa.Text(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("manager", sa.Text(), nullable=False),
+        sa.Column(
+            "type",
+            sa.Enum(
+                "money_market",
+                "sukuk",
+                "mixed",
+                "equity",
+                name="fundtype",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("min_purchase", sa.BigInteger(), nullable=False),
+        sa.Column("is_on_sale", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_funds")),
+        sa.UniqueConstraint("code", name=op.f("uq_funds_code")),
     )
     op.create_table(
         "gold_prices",
@@ -399,6 +468,16 @@ def upgrade() -> None:
         ),
     )
     op.create_table(
+        "fund_navs",
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("nav_date", sa.Date(), nullable=False),
+        sa.Column("nav", sa.Numeric(precision=22, scale=4), nullable=False),
+        sa.CheckConstraint("nav > 0", name=op.f("ck_fund_navs_nav_positive")),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_fund_navs_fund_id")),
+        sa.PrimaryKeyConstraint("fund_id", "nav_date", name=op.f("pk_fund_navs")),
+        info={"append_only": True},
+    )
+    op.create_table(
         "gold_holdings",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
@@ -547,6 +626,18 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "portfolio_snapshots",
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("snapshot_date", sa.Date(), nullable=False),
+        sa.Column("value", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_portfolio_snapshots_customer_id")
+        ),
+        sa.PrimaryKeyConstraint(
+            "customer_id", "snapshot_date", name=op.f("pk_portfolio_snapshots")
+        ),
+    )
+    op.create_table(
         "prayer_settings",
         sa.Column(
             "method",
@@ -656,6 +747,26 @@ def upgrade() -> None:
         postgresql_where=sa.text("status = 'open'"),
     )
     op.create_table(
+        "risk_profiles",
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "level",
+            sa.Enum(
+                "conservative",
+                "moderate",
+                "aggressive",
+                name="risklevel",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_risk_profiles_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("customer_id", name=op.f("pk_risk_profiles")),
+    )
+    op.create_table(
         "saved_bill_numbers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
@@ -730,6 +841,134 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_verifications_expires_at"), "verifications", ["expires_at"], unique=False
+    )
+    op.create_table(
+        "bond_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("series_code", sa.Text(), nullable=False),
+        sa.Column("units", sa.BigInteger(), nullable=False),
+        sa.Column("allotted_units", sa.BigInteger(), nullable=True),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "ordered",
+                "allotted",
+                "cancelled",
+                "matured",
+                name="bondorderstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("paid_coupon_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_coupon_date", sa.Date(), nullable=True),
+        sa.CheckConstraint(
+            "allotted_units BETWEEN 0 AND units", name=op.f("ck_bond_orders_allotment_within_order")
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_bond_orders_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_bond_orders_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["series_code"], ["bond_series.code"], name=op.f("fk_bond_orders_series_code")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_bond_orders")),
+    )
+    op.create_index(
+        op.f("ix_bond_orders_customer_id_created_at_id"),
+        "bond_orders",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_bond_orders_next_coupon_date"),
+        "bond_orders",
+        ["next_coupon_date"],
+        unique=False,
+        postgresql_where=sa.text("next_coupon_date IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_bond_orders_series_code_status"),
+        "bond_orders",
+        ["series_code", "status"],
+        unique=False,
+    )
+    op.create_table(
+        "deposits",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("payout_account_id", sa.Uuid(), nullable=False),
+        sa.Column("principal", sa.BigInteger(), nullable=False),
+        sa.Column("tenor_months", sa.BigInteger(), nullable=False),
+        sa.Column("ratio", sa.Numeric(precision=7, scale=6), nullable=False),
+        sa.Column("placement_date", sa.Date(), nullable=False),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("maturity_date", sa.Date(), nullable=False),
+        sa.Column("rollover", sa.Boolean(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active", "matured", "withdrawn", name="depositstatus", native_enum=False, length=40
+            ),
+            nullable=False,
+        ),
+        sa.Column("elapsed_month_count", sa.BigInteger(), nullable=False),
+        sa.Column("next_profit_date", sa.Date(), nullable=True),
+        sa.Column("profit_received", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_deposits_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_deposits_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["payout_account_id"], ["accounts.id"], name=op.f("fk_deposits_payout_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deposits")),
+        sa.UniqueConstraint("account_id", name=op.f("uq_deposits_account_id")),
+    )
+    op.create_index(
+        op.f("ix_deposits_customer_id_created_at_id"),
+        "deposits",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_deposits_next_profit_date"),
+        "deposits",
+        ["next_profit_date"],
+        unique=False,
+        postgresql_where=sa.text("next_profit_date IS NOT NULL"),
+    )
+    op.create_table(
+        "fund_holdings",
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("units", sa.Numeric(precision=22, scale=4), nullable=False),
+        sa.Column("redeeming_units", sa.Numeric(precision=22, scale=4), nullable=False),
+        sa.Column("cost", sa.BigInteger(), nullable=False),
+        sa.Column("processing_amount", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "redeeming_units BETWEEN 0 AND units",
+            name=op.f("ck_fund_holdings_units_cover_redemptions"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_fund_holdings_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_fund_holdings_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_fund_holdings_fund_id")),
+        sa.PrimaryKeyConstraint("customer_id", "fund_id", name=op.f("pk_fund_holdings")),
     )
     op.create_table(
         "otps",
@@ -927,6 +1166,111 @@ def upgrade() -> None:
         "bill_payments",
         ["customer_id", "biller_id", "customer_number", "created_at", "id"],
         unique=False,
+    )
+    op.create_table(
+        "bond_coupon_payments",
+        sa.Column("order_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["order_id"], ["bond_orders.id"], name=op.f("fk_bond_coupon_payments_order_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_bond_coupon_payments_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("order_id", "number", name=op.f("pk_bond_coupon_payments")),
+        info={"append_only": True},
+    )
+    op.create_table(
+        "deposit_profit_shares",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("deposit_id", sa.Uuid(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("income_month", sa.Date(), nullable=False),
+        sa.Column("ratio", sa.Numeric(precision=7, scale=6), nullable=False),
+        sa.Column("net_amount", sa.BigInteger(), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_deposit_profit_shares_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["deposit_id"], ["deposits.id"], name=op.f("fk_deposit_profit_shares_deposit_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_deposit_profit_shares_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_deposit_profit_shares")),
+        sa.UniqueConstraint(
+            "deposit_id", "due_date", name=op.f("uq_deposit_profit_shares_deposit_id_due_date")
+        ),
+    )
+    op.create_index(
+        op.f("ix_deposit_profit_shares_id"),
+        "deposit_profit_shares",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("net_amount IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_deposit_profit_shares_income_month_net_amount"),
+        "deposit_profit_shares",
+        ["income_month", "net_amount"],
+        unique=False,
+    )
+    op.create_table(
+        "fund_orders",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("fund_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "side",
+            sa.Enum("purchase", "redemption", name="fundorderside", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("trade_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=True),
+        sa.Column("units", sa.Numeric(precision=22, scale=4), nullable=True),
+        sa.Column("nav", sa.Numeric(precision=22, scale=4), nullable=True),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("request_key", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_fund_orders_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["fund_id"], ["funds.id"], name=op.f("fk_fund_orders_fund_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_fund_orders_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_fund_orders")),
+        sa.UniqueConstraint(
+            "customer_id", "request_key", name=op.f("uq_fund_orders_customer_id_request_key")
+        ),
+    )
+    op.create_index(
+        op.f("ix_fund_orders_customer_id_fund_id_created_at_id"),
+        "fund_orders",
+        ["customer_id", "fund_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_fund_orders_id"),
+        "fund_orders",
+        ["id"],
+        unique=False,
+        postgresql_where=sa.text("nav IS NULL"),
     )
     op.create_table(
         "incoming_transfers",

@@ -1,0 +1,1 @@
+"""What gold, sukuk, deposits and funds share."""
