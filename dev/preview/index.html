@@ -70,6 +70,9 @@
         color: inherit;
         font: inherit;
       }
+      select {
+        width: 170px;
+      }
       button {
         cursor: pointer;
       }

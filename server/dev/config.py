@@ -1,5 +1,6 @@
 """Local settings and secrets. None of them is used outside development and tests."""
 
+import json
 import os
 from dataclasses import dataclass
 from functools import cache
@@ -8,6 +9,7 @@ from typing import Any
 
 from cryptography.hazmat.primitives import serialization
 from cryptography.hazmat.primitives.asymmetric import rsa
+from pydantic import SecretStr
 
 from wafira.config import Config
 from wafira.database import to_sqlalchemy_url
@@ -98,3 +100,17 @@ def create_dev_config(database_url: str, ports: Ports, **overrides: Any) -> Conf
         },
     }
     return Config(**(values | overrides))
+
+
+def to_environment(config: Config) -> dict[str, str]:
+    """Return the variables from which a production entry point reads the same settings."""
+
+    def reveal_value(value: object) -> str:
+        return value.get_secret_value() if isinstance(value, SecretStr) else str(value)
+
+    return {
+        name.upper(): json.dumps(value, default=reveal_value)
+        if isinstance(value, dict | list)
+        else reveal_value(value)
+        for name, value in config.model_dump(exclude_none=True).items()
+    }

@@ -10,6 +10,7 @@ from flask_openapi3 import Info, OpenAPI  # type: ignore[attr-defined]
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from wafira.api.error_responses import ErrorResponse, raise_invalid_request, register_error_handlers
+from wafira.api.throttle import RequestThrottle
 from wafira.clock import Clock, get_current_time, read_system_clock
 from wafira.config import Config
 from wafira.database import db, to_sqlalchemy_url
@@ -33,11 +34,15 @@ def add_response_headers(response: Response) -> Response:
 
 
 def configure_database(app: OpenAPI, config: Config) -> None:
+    options = (
+        f"-c timezone=UTC -c statement_timeout={config.statement_timeout_seconds}s "
+        f"-c lock_timeout={config.lock_timeout_seconds}s"
+    )
     app.config["SQLALCHEMY_DATABASE_URI"] = to_sqlalchemy_url(config.database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
         "max_overflow": 25,
-        "connect_args": {"options": "-c timezone=UTC"},
+        "connect_args": {"options": options, "connect_timeout": 5},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
@@ -82,6 +87,7 @@ def create_app(config: Config, clock: Clock = read_system_clock) -> OpenAPI:
     configure_database(app, config)
     configure_mail(app, config.smtp)
     JWTManager(app)
+    app.before_request(RequestThrottle().count_request)
     register_error_handlers(app)
     app.after_request(add_response_headers)
     app.register_blueprint(snap_inbound.blueprint)

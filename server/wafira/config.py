@@ -43,6 +43,11 @@ class Config(BaseSettings):
     upload_directory: Path
     trusted_proxy_count: int = Field(default=1, ge=0)
     log_level: str = "INFO"
+    # Zero turns a timeout off.
+    statement_timeout_seconds: int = Field(default=30, ge=0)
+    lock_timeout_seconds: int = Field(default=10, ge=0)
+    # Without it, `/metrics` refuses every request.
+    metrics_token: SecretStr | None = None
 
     secret_key: SecretStr = Field(min_length=32)
     # The last pepper hashes new secrets. Earlier ones stay listed while stored hashes use them.

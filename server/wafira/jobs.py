@@ -3,16 +3,18 @@
 import logging
 from collections.abc import Callable, Iterable
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID
 
 import sqlalchemy as sa
 from celery import Celery
 from flask import Flask, current_app
-from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
 
-from wafira.database import db
+from wafira.clock import get_current_time
+from wafira.database import Base, db
 
 logger = logging.getLogger(__name__)
 
@@ -33,8 +35,23 @@ class Job:
         return self.run.__name__
 
 
+class JobRun(Base):
+    """When each job last finished, for the job-lag metric."""
+
+    __tablename__ = "job_runs"
+
+    name: Mapped[str] = mapped_column(primary_key=True)
+    finished_at: Mapped[datetime]
+
+
 def run_job(job: Job) -> None:
     job.run()
+    finished_at = get_current_time()
+    db.session.execute(
+        insert(JobRun)
+        .values(name=job.name, finished_at=finished_at)
+        .on_conflict_do_update(index_elements=[JobRun.name], set_={"finished_at": finished_at})
+    )
     db.session.commit()
 
 

@@ -4,6 +4,8 @@ from dev.simulator.core import FailureMode
 from dev.simulator.snap import PaymentBook
 from tests.support.concurrency import run_concurrently
 from tests.support.qr import quote_qr_payment
+from wafira.partners import qris
+from wafira.partners.outcome import PartnerOutcome, PartnerStatus
 from wafira.payments import service
 
 
@@ -103,4 +105,22 @@ def test_concurrent_status_jobs_refund_once(
 
     run_concurrently([lambda: run_jobs("check_pending_payments")] * 5)
 
+    assert customer.get_balance() == 100_000
+
+
+def test_status_job_racing_the_request_settles_once(
+    customer, simulator, check_payments_after, monkeypatch
+):
+    send_payment = qris.send_payment
+
+    def send_then_run_job(*arguments, **options):
+        send_payment(*arguments, **options)
+        (accepted_payment,) = simulator.get_state(PaymentBook).payments.values()
+        accepted_payment.status = "06"
+        check_payments_after(seconds=30)
+        return PartnerOutcome(PartnerStatus.REFUSED)
+
+    monkeypatch.setattr(qris, "send_payment", send_then_run_job)
+
+    assert customer.pay_quote(quote_qr_payment(customer)).json["status"] == "failed"
     assert customer.get_balance() == 100_000

@@ -1,4 +1,15 @@
+from datetime import timedelta
+
 from wafira.feature import Feature
+from wafira.jobs import Job
+from wafira.operations import metrics
+from wafira.operations.cleanup import delete_expired_rows
+from wafira.operations.reconciliation import reconcile_daily, run_reconcile_command
 from wafira.operations.routes import router
 
-FEATURE = Feature(routers=[router])
+FEATURE = Feature(
+    routers=[router],
+    blueprints=[metrics.blueprint],
+    jobs=[Job(reconcile_daily, timedelta(hours=1)), Job(delete_expired_rows, timedelta(hours=1))],
+    commands=[run_reconcile_command],
+)

@@ -19,6 +19,13 @@ APPEND_ONLY_TABLES = [
 
 def upgrade() -> None:
     op.create_table(
+        "balance_snapshots",
+        sa.Column("last_entry_id", sa.BigInteger(), autoincrement=False, nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("balances", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("last_entry_id", name=op.f("pk_balance_snapshots")),
+    )
+    op.create_table(
         "billers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -209,6 +216,12 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_plausible"),
     )
     op.create_table(
+        "job_runs",
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("finished_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("name", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
         "product_settings",
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -223,6 +236,23 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_rate_limit_counters_resets_at"), "rate_limit_counters", ["resets_at"], unique=False
+    )
+    op.create_table(
+        "reconciliations",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("business_date", sa.Date(), nullable=False),
+        sa.Column("mismatches", sa.ARRAY(sa.Text()), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reconciliations")),
+    )
+    op.create_index(
+        op.f("ix_reconciliations_business_date"), "reconciliations", ["business_date"], unique=False
+    )
+    op.create_index(
+        op.f("ix_reconciliations_created_at_id"),
+        "reconciliations",
+        ["created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "staff_members",
@@ -1123,6 +1153,14 @@ def upgrade() -> None:
         "transactions",
         ["account_id", "created_at", "id"],
         unique=False,
+    )
+    op.create_index(
+        "ix_transactions_created_at",
+        "transactions",
+        ["created_at"],
+        unique=False,
+        postgresql_using="brin",
+        postgresql_with={"autosummarize": "on"},
     )
     op.create_index(
         op.f("ix_transactions_customer_id_created_at_id"),
