@@ -25,3 +25,10 @@ class OtpIncorrectError(ApiError):
 
 class OtpExpiredError(ApiError):
     code = "OTP_EXPIRED"
+
+
+class DecisionRefusedError(ApiError):
+    """A staff decision on an identity review that cannot be applied; `message` says why."""
+
+    code = "IDENTITY_DECISION_REFUSED"
+    status = 409

@@ -61,6 +61,14 @@ def start_session(
     return access_token
 
 
+def grant_banking_scope(customer_id: UUID) -> None:
+    db.session.execute(
+        sa.update(CustomerSession)
+        .where(CustomerSession.customer_id == customer_id, CustomerSession.end_reason.is_(None))
+        .values(scope=SessionScope.BANKING)
+    )
+
+
 def authenticate_token(token: str) -> ActiveSession:
     try:
         session_id = UUID(decode_token(token)["sub"])

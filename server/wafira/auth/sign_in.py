@@ -24,7 +24,7 @@ from wafira.auth.verifications import (
     start_verification,
 )
 from wafira.customers.locking import LockedCustomer, lock_customer
-from wafira.customers.models import Customer
+from wafira.customers.models import Customer, KycStatus
 from wafira.customers.pin import set_pin, verify_pin
 from wafira.database import db
 from wafira.hashing import hash_token
@@ -55,19 +55,27 @@ def create_verification(
     )
 
 
+def find_customer_by_phone(phone: str) -> Customer | None:
+    return db.session.scalar(sa.select(Customer).where(Customer.phone == phone))
+
+
 def start_customer_sign_in(
     phone: str, customer: Customer | None, device: DeviceRequest
 ) -> VerificationResponse:
     verification = create_verification(SIGN_IN, phone, customer, device)
-    is_activated = get_customer_state(customer) is CustomerState.ACTIVATED
-    verification.requires_email = is_activated and not verification.is_known_device
+    state = get_customer_state(customer)
+    if customer and state is CustomerState.APPLICANT:
+        verification.requires_email = True
+        # Another address restarts the application, so an abandoned one never blocks its number.
+        verification.is_email_editable = customer.kyc_status is not KycStatus.SUBMITTED
+    elif state is CustomerState.ACTIVATED:
+        verification.requires_email = not verification.is_known_device
     return start_verification(verification)
 
 
 def start_sign_in(body: SignInRequest) -> VerificationResponse:
     """An unknown number gets its code too, so the reply is the same for every number."""
-    customer = db.session.scalar(sa.select(Customer).where(Customer.phone == body.phone))
-    return start_customer_sign_in(body.phone, customer, body)
+    return start_customer_sign_in(body.phone, find_customer_by_phone(body.phone), body)
 
 
 def find_account_holder(body: ActivationRequest) -> Customer:
@@ -100,9 +108,13 @@ def lock_verified_customer(
     if verification.customer_id:
         locked_customer = lock_customer(verification.customer_id)
         customer = db.session.get_one(Customer, verification.customer_id, populate_existing=True)
-        if get_customer_state(customer) is expected_state and customer.phone == verification.phone:
+        has_same_contacts = customer.phone == verification.phone and customer.email in {
+            None,
+            verification.email,
+        }
+        if get_customer_state(customer) is expected_state and has_same_contacts:
             return customer, locked_customer
-    raise VerificationStepError(f"Customer state is not {expected_state}")
+    raise VerificationStepError(f"Customer is not {expected_state}, or has other contacts now")
 
 
 def admit_device(customer: Customer, verification: Verification, device_name: str) -> str:

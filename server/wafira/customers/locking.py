@@ -7,7 +7,7 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from wafira.customers.models import Customer
-from wafira.database import execute_core
+from wafira.database import db, execute_core
 
 
 class LockedCustomer(NamedTuple):
@@ -16,6 +16,7 @@ class LockedCustomer(NamedTuple):
     pin_fail_count: int
     locked_until: datetime | None
     credentials_changed_at: datetime | None
+    security_cap_started_at: datetime | None
 
 
 # FOR NO KEY UPDATE does not block the foreign-key checks of an incoming transfer.
@@ -29,3 +30,9 @@ LOCK_CUSTOMER = (
 def lock_customer(customer_id: UUID) -> LockedCustomer:
     """Lock until the transaction ends. Load the rows to be changed only after this call."""
     return LockedCustomer(*execute_core(LOCK_CUSTOMER, {"customer_id": customer_id}).one())
+
+
+def lock_customer_record(customer_id: UUID) -> Customer:
+    """Take the same lock, and return the whole row as it is under the lock."""
+    lock_customer(customer_id)
+    return db.session.get_one(Customer, customer_id, populate_existing=True)

@@ -6,3 +6,7 @@ def mask_phone_number(phone: str) -> str:
 def mask_email_address(email: str) -> str:
     local_part, _, domain = email.rpartition("@")
     return f"{local_part[:2]}•••@{domain}"
+
+
+def mask_national_id(national_id: str) -> str:
+    return f"{national_id[:4]} •••• •••• {national_id[-4:]}"

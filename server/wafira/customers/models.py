@@ -63,6 +63,8 @@ class Customer(Base):
     known_device_hash: Mapped[str | None]
     # Set by a PIN reset or a change of phone or e-mail; caps outgoing money for 24 hours.
     credentials_changed_at: Mapped[datetime | None]
+    # The first of a series of changes under 24 hours apart, which share one allowance.
+    security_cap_started_at: Mapped[datetime | None]
 
 
 CustomerId = Annotated[UUID, mapped_column(sa.ForeignKey(Customer.id))]

@@ -8,8 +8,7 @@ from wafira.api.schemas import ApiModel, RequestModel
 from wafira.documents.models import DocumentType
 
 
-class DocumentForm(RequestModel):
-    type: DocumentType
+class FileForm(RequestModel):
     file: FileStorage
 
     @field_validator("file")
@@ -19,6 +18,10 @@ class DocumentForm(RequestModel):
         if not isinstance(value, datastructures.FileStorage):
             raise ValueError("must be a file")
         return value
+
+
+class DocumentForm(FileForm):
+    type: DocumentType
 
 
 class DocumentResponse(ApiModel):

@@ -6,12 +6,21 @@ import sqlalchemy as sa
 
 from wafira.clock import get_current_time
 from wafira.customers.locking import LockedCustomer
+from wafira.customers.models import Customer
 from wafira.database import db
 from wafira.ledger.models import Transaction, TransactionStatus
 from wafira.payments.errors import SecurityCapExceededError
 
 SECURITY_CAP = 1_000_000
 SECURITY_CAP_DURATION = timedelta(hours=24)
+
+
+def start_security_cap(customer: Customer) -> None:
+    """A change during a running cap extends the cap, but does not renew its allowance."""
+    now, changed_at = get_current_time(), customer.credentials_changed_at
+    if changed_at is None or now >= changed_at + SECURITY_CAP_DURATION:
+        customer.security_cap_started_at = now
+    customer.credentials_changed_at = now
 
 
 def check_security_cap(customer: LockedCustomer, amount: int) -> None:
@@ -21,7 +30,7 @@ def check_security_cap(customer: LockedCustomer, amount: int) -> None:
     spent_amount = db.session.scalar(
         sa.select(sa.func.sum(Transaction.amount)).where(
             Transaction.customer_id == customer.id,
-            Transaction.created_at >= changed_at,
+            Transaction.created_at >= (customer.security_cap_started_at or changed_at),
             Transaction.is_outgoing,
             Transaction.status.in_([TransactionStatus.PENDING, TransactionStatus.SUCCESS]),
         )

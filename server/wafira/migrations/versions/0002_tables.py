@@ -142,6 +142,7 @@ def upgrade() -> None:
         sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
         sa.Column("known_device_hash", sa.Text(), nullable=True),
         sa.Column("credentials_changed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("security_cap_started_at", sa.DateTime(timezone=True), nullable=True),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_customers")),
         sa.UniqueConstraint("phone", name=op.f("uq_customers_phone")),
     )
@@ -496,6 +497,17 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint(
             "customer_id", "business_date", name=op.f("pk_daily_transfer_totals")
         ),
+    )
+    op.create_table(
+        "freeze_links",
+        sa.Column("token_hash", sa.Text(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_freeze_links_customer_id")
+        ),
+        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_freeze_links")),
     )
     op.create_table(
         "fund_navs",
@@ -1001,6 +1013,27 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("customer_id", "fund_id", name=op.f("pk_fund_holdings")),
     )
     op.create_table(
+        "onboarding_applications",
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("has_personal_data", sa.Boolean(), nullable=False),
+        sa.Column("contract", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("contract_accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rejected_steps", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("submission_count", sa.BigInteger(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decided_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id_card_id", sa.Uuid(), nullable=True),
+        sa.Column("poses", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("selfie_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_onboarding_applications_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["id_card_id"], ["kyc_documents.id"], name=op.f("fk_onboarding_applications_id_card_id")
+        ),
+        sa.PrimaryKeyConstraint("customer_id", name=op.f("pk_onboarding_applications")),
+    )
+    op.create_table(
         "otps",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1068,6 +1101,49 @@ def upgrade() -> None:
         ["notification_id"],
         unique=False,
     )
+    op.create_table(
+        "recoveries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "draft",
+                "submitted",
+                "approved",
+                "rejected",
+                "cancelled",
+                name="recoverystatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("id", "en", name="language", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("has_matched_card", sa.Boolean(), nullable=False),
+        sa.Column("has_matched_pin", sa.Boolean(), nullable=False),
+        sa.Column("approver_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.Column("reject_reason", sa.Text(), nullable=True),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("id_card_id", sa.Uuid(), nullable=True),
+        sa.Column("poses", sa.ARRAY(sa.Text()), nullable=False),
+        sa.Column("selfie_ids", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_recoveries_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["id_card_id"], ["kyc_documents.id"], name=op.f("fk_recoveries_id_card_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recoveries")),
+    )
+    op.create_index(op.f("ix_recoveries_customer_id"), "recoveries", ["customer_id"], unique=False)
     op.create_table(
         "transactions",
         sa.Column("id", sa.Uuid(), nullable=False),

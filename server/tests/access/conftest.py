@@ -1,0 +1,3 @@
+from tests.onboarding.conftest import applicant, reviewer, verifier
+
+__all__ = ["applicant", "reviewer", "verifier"]
