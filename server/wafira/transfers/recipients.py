@@ -49,7 +49,7 @@ IS_BENEFICIARY = sa.and_(
     beneficiaries.c.bank_code == sa.bindparam("recipient_bank_code"),
     beneficiaries.c.account_number == sa.bindparam("recipient_account_number"),
 )
-SELECT_BENEFICIARY = sa.select(beneficiaries.c.name, beneficiaries.c.is_saved).where(IS_BENEFICIARY)
+SELECT_BENEFICIARY_NAME = sa.select(beneficiaries.c.name).where(IS_BENEFICIARY)
 MARK_BENEFICIARY_PAID = sa.update(beneficiaries).where(IS_BENEFICIARY)
 
 
@@ -125,8 +125,8 @@ def look_up_recipient(
     """Only an account that the customer has not checked before counts towards the rate limit."""
     bank, account_number = get_bank(request.bank_code), request.account_number
     key = create_beneficiary_key(customer_id, bank.code, account_number)
-    beneficiary = execute_core(SELECT_BENEFICIARY, key).one_or_none()
-    if beneficiary is None:
+    stored_name = execute_core(SELECT_BENEFICIARY_NAME, key).scalar()
+    if stored_name is None:
         enforce_rate_limit(NEW_RECIPIENT_LIMIT, customer_id)
         db.session.commit()
     if bank.code == get_config().bank_code:
@@ -137,7 +137,7 @@ def look_up_recipient(
     else:
         name = fetch_external_name(bank.code, account_number)
         fee, is_own_account = settings.interbank_fee, False
-    if beneficiary is None or beneficiary.name != name:
+    if stored_name != name:
         store_beneficiary(customer_id, bank.code, account_number, name)
     return TransferRecipient(
         bank_code=bank.code,
@@ -146,5 +146,4 @@ def look_up_recipient(
         name=name,
         fee=fee,
         is_own_account=is_own_account,
-        is_saved=beneficiary is not None and beneficiary.is_saved,
     )

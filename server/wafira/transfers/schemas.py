@@ -62,7 +62,6 @@ class TransferRecipient(ApiModel):
     name: str
     fee: int
     is_own_account: bool
-    is_saved: bool
 
 
 class BeneficiaryResponse(ApiModel):
