@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useBackHandler } from '../../hooks/useBackHandler';
 import { spacing } from '../../theme';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
@@ -18,6 +19,12 @@ export interface ScreenHeaderProps {
   step?: { number: number; count: number };
 }
 
+/** Makes Android's back button go back one step of a flow, as the header's button does. */
+function StepBackHandler({ onBack }: { onBack: () => void }) {
+  useBackHandler(onBack);
+  return null;
+}
+
 export function ScreenHeader({
   title,
   kind = 'back',
@@ -27,10 +34,12 @@ export function ScreenHeader({
 }: ScreenHeaderProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const isTab = kind === 'tab';
   const stepLabel = step && t('common.step', { stepNumber: step.number, stepCount: step.count });
   return (
     <>
+      {onBack && isFocused && <StepBackHandler onBack={onBack} />}
       <Row gap="xs" style={[styles.header, isTab && styles.tabHeader]}>
         {!isTab && (
           <IconButton
