@@ -1,7 +1,8 @@
 """Background work. Rows are the source of truth; the broker only shortens the wait."""
 
 import logging
-from collections.abc import Callable, Iterable
+from collections.abc import Callable, Iterable, Iterator
+from contextlib import contextmanager
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from typing import Any
@@ -98,6 +99,16 @@ def publish_pending_tasks() -> None:
 sa.event.listen(db.session, "after_rollback", discard_pending_tasks)
 
 
+@contextmanager
+def enter_task_context(app: Flask, task_name: str) -> Iterator[None]:
+    """Logs a failure here, because Celery's own log would quote the exception's message."""
+    with app.app_context():
+        try:
+            yield
+        except Exception:
+            logger.exception("Task failed", extra={"task": task_name})
+
+
 def create_celery(
     app: Flask, broker_url: str, jobs: Iterable[Job], row_tasks: Iterable[RowTask]
 ) -> Celery:
@@ -122,12 +133,12 @@ def create_celery(
 
     @celery.task(name="run_named_job", shared=False)
     def run_named_job(name: str) -> None:
-        with app.app_context():
+        with enter_task_context(app, name):
             run_job(jobs_by_name[name])
 
     @celery.task(name="run_row_task", shared=False)
     def run_row_task(name: str, row_id: str) -> None:
-        with app.app_context():
+        with enter_task_context(app, name):
             row_tasks_by_name[name](UUID(row_id))
             db.session.commit()
 

@@ -2,12 +2,39 @@
 
 import logging
 import time
+import traceback
 import uuid
+from typing import Any
 
+import psycopg2
 from flask import Flask, Response, g, has_request_context, request
 from pythonjsonlogger.json import JsonFormatter
 
+from wafira.errors import ApiError
+
 logger = logging.getLogger("wafira.requests")
+
+
+class RedactingFormatter(JsonFormatter):
+    """Leaves exceptions' messages out, since a database or validation error can quote a value."""
+
+    def formatException(self, exc_info: Any) -> str:  # noqa: N802
+        error: BaseException | None = exc_info[1]
+        sections = []
+        while error:
+            stack = "".join(traceback.format_tb(error.__traceback__))
+            sections.append(f"{describe_error(error)}\n{stack}")
+            error = error.__cause__
+        return "Caused by ".join(sections)
+
+
+def describe_error(error: BaseException) -> str:
+    name = type(error).__name__
+    if isinstance(error, ApiError):
+        return f"{name}: {error.message}"
+    if isinstance(error, psycopg2.Error) and error.diag.constraint_name:
+        return f"{name}: {error.diag.constraint_name}"
+    return name
 
 
 def add_request_id(record: logging.LogRecord) -> bool:
@@ -37,7 +64,7 @@ def finish_request_log(response: Response) -> Response:
 
 def configure_logging(app: Flask, level: str) -> None:
     handler = logging.StreamHandler()
-    handler.setFormatter(JsonFormatter(["levelname", "name", "message"], timestamp=True))
+    handler.setFormatter(RedactingFormatter(["levelname", "name", "message"], timestamp=True))
     handler.addFilter(add_request_id)
     package_logger = logging.getLogger("wafira")
     package_logger.handlers = [handler]
