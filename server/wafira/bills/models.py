@@ -7,7 +7,6 @@ import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from wafira.api.schemas import LocalizedText
 from wafira.customers.models import CustomerId
 from wafira.database import Base, CreatedAt, JsonObject, PrimaryKey
 from wafira.ledger.models import Transaction, TransactionId
@@ -58,26 +57,20 @@ JsonList = Annotated[list[JsonObject], mapped_column(JSONB)]
 
 class Biller(Base):
     __tablename__ = "billers"
-    __table_args__ = (sa.Index(None, "category", "name"), sa.Index(None, "created_at", "id"))
+    __table_args__ = (sa.Index(None, "category", "name"),)
 
     id: Mapped[PrimaryKey]
-    created_at: Mapped[CreatedAt]
     category: Mapped[BillerCategory]
     code: Mapped[str] = mapped_column(unique=True)
     name: Mapped[str]
     city: Mapped[str | None]
-    number_label_en: Mapped[str]
-    number_label_id: Mapped[str]
+    number_label: Mapped[JsonObject]
     number_format: Mapped[NumberFormat]
     min_digit_count: Mapped[int]
     max_digit_count: Mapped[int]
     fee: Mapped[int]
     is_oldest_first: Mapped[bool]
     is_enabled: Mapped[bool]
-
-    @property
-    def number_label(self) -> LocalizedText:
-        return LocalizedText(en=self.number_label_en, id=self.number_label_id)
 
     @property
     def order_kind(self) -> OrderKind:

@@ -12,9 +12,11 @@ interface TransactionItemProps {
   transaction: Transaction;
   /** Under a day's heading, the row names the kind of transaction in place of the day. */
   isUnderDayHeading?: boolean;
+  /** Replaces the payee, in a list that has only one. */
+  title?: string;
 }
 
-export function TransactionItem({ transaction, isUnderDayHeading }: TransactionItemProps) {
+export function TransactionItem({ transaction, isUnderDayHeading, title }: TransactionItemProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const presentation = usePresentOrder()(transaction);
@@ -33,7 +35,7 @@ export function TransactionItem({ transaction, isUnderDayHeading }: TransactionI
     <ListRow
       icon={icon}
       tone={tone}
-      title={presentation.title}
+      title={title ?? presentation.title}
       subtitle={`${status === 'success' ? successLabel : t(`payment.statuses.${status}`)} · ${formatTime(createdAt)}`}
       value={isReturned ? formatRupiah(total) : formatSignedRupiah(isCredit ? total : -total)}
       valueColor={isReturned ? 'textMuted' : isCredit ? 'success' : 'text'}
