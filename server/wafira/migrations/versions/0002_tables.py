@@ -28,7 +28,6 @@ def upgrade() -> None:
     op.create_table(
         "billers",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column(
             "category",
             sa.Enum(
@@ -50,8 +49,7 @@ def upgrade() -> None:
         sa.Column("code", sa.Text(), nullable=False),
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("city", sa.Text(), nullable=True),
-        sa.Column("number_label_en", sa.Text(), nullable=False),
-        sa.Column("number_label_id", sa.Text(), nullable=False),
+        sa.Column("number_label", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column(
             "number_format",
             sa.Enum("digits", "phone", name="numberformat", native_enum=False, length=40),
@@ -66,7 +64,6 @@ def upgrade() -> None:
         sa.UniqueConstraint("code", name=op.f("uq_billers_code")),
     )
     op.create_index(op.f("ix_billers_category_name"), "billers", ["category", "name"], unique=False)
-    op.create_index(op.f("ix_billers_created_at_id"), "billers", ["created_at", "id"], unique=False)
     op.create_table(
         "bond_series",
         sa.Column("id", sa.Uuid(), nullable=False),
