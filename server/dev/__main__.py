@@ -75,13 +75,14 @@ def run_beat() -> None:
 
 @main.command("simulator")
 def run_simulator() -> None:
-    ports = Ports()
+    ports, clock = Ports(), AdjustableClock(get_database_url())
     start_simulator(
-        AdjustableClock(get_database_url()),
+        clock,
         httpx.Client(base_url=f"http://{HOST}:{ports.api}"),
         http_port=ports.simulator,
         smtp_port=ports.smtp,
         hold_seconds=float(os.environ.get("DEV_PARTNER_HOLD_SECONDS", 12)),
+        state_engine=clock.engine,
     )
     threading.Event().wait()
 

@@ -7,6 +7,7 @@ from importlib import import_module
 from threading import Thread
 
 import httpx
+import sqlalchemy as sa
 from aiosmtpd.controller import Controller
 from flask import Blueprint, Flask, request
 from werkzeug.serving import BaseWSGIServer, make_server
@@ -21,6 +22,7 @@ from dev.simulator.core import (
     get_simulator,
 )
 from dev.simulator.partners.messaging import MailHandler
+from dev.simulator.persistence import persist_states
 from wafira.clock import Clock
 from wafira.database import JsonObject
 
@@ -67,7 +69,13 @@ def find_free_port() -> int:
 
 
 def start_simulator(
-    clock: Clock, bank_client: httpx.Client, *, http_port: int, smtp_port: int, hold_seconds: float
+    clock: Clock,
+    bank_client: httpx.Client,
+    *,
+    http_port: int,
+    smtp_port: int,
+    hold_seconds: float,
+    state_engine: sa.Engine | None = None,
 ) -> RunningSimulator:
     simulator = Simulator(bank_client, hold_seconds)
     app = Flask(__name__)
@@ -76,6 +84,8 @@ def start_simulator(
     for module in pkgutil.iter_modules(partners.__path__):
         for blueprint in import_module(f"{partners.__name__}.{module.name}").BLUEPRINTS:
             app.register_blueprint(blueprint)
+    if state_engine:
+        persist_states(app, simulator, state_engine)
     smtp_server = Controller(
         MailHandler(simulator), hostname=HOST, port=smtp_port, ready_timeout=60
     )
