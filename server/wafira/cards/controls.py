@@ -44,7 +44,7 @@ def start_activation(customer: Customer, request: CardActivationRequest) -> Veri
 
 
 def complete_activation(customer: Customer, request: CardActivationCompletion) -> None:
-    """The verification is consumed only once the issuer confirms, so that an outage allows a retry."""
+    """Consume the verification only once the issuer confirms, so that an outage allows a retry."""
     verification = lock_completed_verification(request.verification_token, ACTIVATION_PURPOSE)
     if verification.customer_id != customer.id:
         raise VerificationExpiredError("verificationToken is unknown, used or expired")
