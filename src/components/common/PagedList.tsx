@@ -13,15 +13,18 @@ interface PagedListProps<Item> extends Pick<
 > {
   query: UseInfiniteQueryResult<Item[]>;
   empty: StateMessageProps;
+  /** Defaults to refetching `query`. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** The list of a `usePagedQuery`, with every state. Put it in a `Screen` with `layout="fill"`. */
 export function PagedList<Item extends { id: string }>({
   query,
   empty,
+  onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Item>) {
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(onRefresh);
   const footer = query.isFetchNextPageError ? (
     <ErrorState error={query.error} onRetry={query.fetchNextPage} />
   ) : (
