@@ -2,6 +2,7 @@ export * from './AccountPinPad';
 export * from './Amount';
 export * from './Button';
 export * from './CameraGate';
+export * from './Carousel';
 export * from './ChipGroup';
 export * from './ChoiceRows';
 export * from './ConfirmSheet';

@@ -1,3 +1,4 @@
 import type { AppFeature } from '../../types/feature';
+import { PromotionStrip } from './PromotionStrip';
 
-export const promotionsFeature: AppFeature = {};
+export const promotionsFeature: AppFeature = { HomeCard: PromotionStrip };

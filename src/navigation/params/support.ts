@@ -1,1 +1,5 @@
-export type SupportParamList = object;
+export type SupportParamList = {
+  ReportProblem: { transactionId: string };
+  SupportCase: { caseId: string };
+  SupportCases: undefined;
+};
