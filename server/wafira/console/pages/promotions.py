@@ -34,7 +34,7 @@ RecordPages(
     path="/promotions",
     title="Promotions",
     noun="promotion",
-    description=f"Home shows the first {MAX_SHOWN_COUNT} active promotions that run today, by position.",
+    description=f"Home shows the first {MAX_SHOWN_COUNT} running promotions, by position.",
     columns=[
         Column("Title", lambda promotion: promotion.title),
         Column("Opens", lambda promotion: promotion.destination),

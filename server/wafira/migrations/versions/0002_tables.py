@@ -91,6 +91,12 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_bond_series_offer_end"), "bond_series", ["offer_end"], unique=False)
     op.create_table(
+        "card_events",
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_card_events")),
+    )
+    op.create_table(
         "customers",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -224,6 +230,45 @@ def upgrade() -> None:
         sa.Column("key", sa.Text(), nullable=False),
         sa.Column("values", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.PrimaryKeyConstraint("key", name=op.f("pk_product_settings")),
+    )
+    op.create_table(
+        "promotions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("subtitle", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column(
+            "destination",
+            sa.Enum(
+                "invest_tab",
+                "financing_tab",
+                "worship_tab",
+                "transfer",
+                "qr_pay",
+                "add_money",
+                "credit_card",
+                name="promotiondestination",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "theme",
+            sa.Enum("gold", "blue", "green", name="promotiontheme", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("position", sa.BigInteger(), nullable=False),
+        sa.Column("starts_on", sa.Date(), nullable=True),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_promotions")),
+    )
+    op.create_index(
+        op.f("ix_promotions_position_id"),
+        "promotions",
+        ["position", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_active"),
     )
     op.create_table(
         "rate_limit_counters",
@@ -1297,6 +1342,59 @@ def upgrade() -> None:
         info={"append_only": True},
     )
     op.create_table(
+        "cards",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("issuer_card_id", sa.Text(), nullable=False),
+        sa.Column("version", sa.BigInteger(), nullable=False),
+        sa.Column("masked_number", sa.Text(), nullable=False),
+        sa.Column("holder_name", sa.Text(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum("issued", "active", "blocked", name="cardstatus", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("is_frozen", sa.Boolean(), nullable=False),
+        sa.Column("limit", sa.BigInteger(), nullable=False),
+        sa.Column("available", sa.BigInteger(), nullable=False),
+        sa.Column("outstanding", sa.BigInteger(), nullable=False),
+        sa.Column("bill_amount", sa.BigInteger(), nullable=False),
+        sa.Column("min_payment", sa.BigInteger(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("terms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("synced_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("sync_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_freeze_pending", sa.Boolean(), nullable=False),
+        sa.Column("reminded_due_date", sa.Date(), nullable=True),
+        sa.Column("last_payment_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_cards_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["last_payment_id"],
+            ["transactions.id"],
+            name=op.f("fk_cards_last_payment_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_cards")),
+        sa.UniqueConstraint("customer_id", name=op.f("uq_cards_customer_id")),
+    )
+    op.create_index(
+        op.f("ix_cards_due_date"),
+        "cards",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("bill_amount > 0"),
+    )
+    op.create_index(
+        op.f("ix_cards_sync_due_at"),
+        "cards",
+        ["sync_due_at"],
+        unique=False,
+        postgresql_where=sa.text("sync_due_at IS NOT NULL"),
+    )
+    op.create_table(
         "deposit_profit_shares",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
@@ -1463,6 +1561,50 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_pending_bills_transaction_id"), "pending_bills", ["transaction_id"], unique=False
+    )
+    op.create_table(
+        "support_cases",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "reason",
+            sa.Enum(
+                "not_received",
+                "wrong_amount",
+                "charged_twice",
+                "not_recognized",
+                "other",
+                name="supportreason",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("reply", sa.Text(), nullable=True),
+        sa.Column("replied_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_support_cases_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_support_cases_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_cases")),
+    )
+    op.create_index(
+        op.f("ix_support_cases_customer_id_created_at_id"),
+        "support_cases",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_support_cases_transaction_id"), "support_cases", ["transaction_id"], unique=False
     )
     for name in APPEND_ONLY_TABLES:
         op.execute(
