@@ -29,6 +29,14 @@ def enable_lowered_kasra(font: TTFont) -> None:
             feature.LookupCount = len(feature.LookupListIndex)
 
 
+def remove_language_systems(font: TTFont) -> None:
+    """Shape alike in every locale. Indonesian selects `MLY`, which misplaces marks on lam-alif."""
+    for table_tag in ("GSUB", "GPOS"):
+        for record in font[table_tag].table.ScriptList.ScriptRecord:
+            record.Script.LangSysRecord = []
+            record.Script.LangSysCount = 0
+
+
 def rename_font(font: TTFont) -> None:
     for record in font["name"].names:
         if record.nameID in NAMES_BY_ID:
@@ -39,6 +47,7 @@ def main() -> None:
     source_path, output_path = sys.argv[1:]
     font = TTFont(source_path, recalcTimestamp=False)
     enable_lowered_kasra(font)
+    remove_language_systems(font)
     rename_font(font)
     font.save(output_path)
 

@@ -9,7 +9,7 @@ test("a visitor gets a city's times and reminders in that city's zone", async ({
   await page.clock.setFixedTime('2027-02-08T07:45:00Z');
   await phone.launch(undefined, { isOffline: true });
   await phone.tap("Prayer times & Qur'an");
-  await phone.expectText('Asr 15:27 WIB');
+  await phone.expectText(/^Asr 15:27\s*WIB$/);
   await phone.expectText('In 42 min');
   await phone.capture('worship/public');
   await page.getByRole('switch', { name: 'Fajr reminder' }).click();
@@ -19,7 +19,7 @@ test("a visitor gets a city's times and reminders in that city's zone", async ({
   await phone.fill('Search for a city or regency', 'makassar');
   await phone.tap('Kota Makassar');
 
-  await phone.expectText(/^Asr 15:\d\d WITA$|^Maghrib 18:\d\d WITA$/);
+  await phone.expectText(/^Maghrib 18:\d\d\s*WITA$/);
   const reminders = await listPendingReminders(phone);
   expect(reminders).toHaveLength(60);
   expect(reminders.filter(({ body }) => body.endsWith('WITA · Kota Makassar'))).toHaveLength(59);

@@ -1,9 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
-import { HeroCard, Text } from '../../common';
+import { HeroCard, Row, Text } from '../../common';
 import type { PrayerDay } from '../hooks/usePrayerDay';
 import { formatCountdown, formatHijriDate, formatLocalTime } from '../utils/formatPrayer';
 import { getZoneLabel } from '../utils/localTime';
+
+/** The longest prayer name and its time fit one line of the large type from this width. */
+const MIN_WIDE_SCREEN_WIDTH = 360;
 
 function Countdown({ time }: { time: Date }) {
   return <Text color="onHeroMuted">{formatCountdown(time.getTime() - useNow())}</Text>;
@@ -16,17 +20,27 @@ export function NextPrayerHero({
   nextPrayer: { name, time },
 }: PrayerDay) {
   const { t } = useTranslation();
+  const isNarrow = useWindowDimensions().width < MIN_WIDE_SCREEN_WIDTH;
   const hijriDate = formatHijriDate(today, location, setting.hijriOffsetDays);
   return (
     <HeroCard kind="worship">
       <Text color="onHeroMuted">{t('worship.hijri.estimate', { hijriDate })}</Text>
-      <Text variant="amount" maxFontSizeMultiplier={1.4}>
-        {`${t(`worship.times.${name}`)} ${formatLocalTime(time, location)} `}
-        <Text variant="header" color="onHeroMuted" style={{ lineHeight: undefined }}>
+      <Row gap="sm" align="baseline" style={styles.prayer}>
+        <Text
+          variant={isNarrow ? 'title' : 'amount'}
+          maxFontSizeMultiplier={1.4}
+          style={styles.time}
+        >{`${t(`worship.times.${name}`)} ${formatLocalTime(time, location)}`}</Text>
+        <Text variant="label" color="onHeroMuted">
           {getZoneLabel(time, location)}
         </Text>
-      </Text>
+      </Row>
       <Countdown time={time} />
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  prayer: { flexWrap: 'wrap', rowGap: 0 },
+  time: { flexShrink: 1 },
+});

@@ -32,6 +32,7 @@ export function SearchList<Item>({
         ListEmptyComponent={<StateMessage icon="magnify" {...empty} />}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponentStyle={styles.header}
         contentContainerStyle={styles.content}
         {...listProps}
       />
@@ -41,5 +42,6 @@ export function SearchList<Item>({
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  header: { paddingBottom: spacing.sm },
   content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
 });

@@ -48,6 +48,10 @@ function toSearchText(text: string): string {
   return text.toLowerCase().replace(/[^a-z0-9]/g, '');
 }
 
+function getSortKey({ name }: Regency): string {
+  return name.replace(/^(Kabupaten|Kota) /, '');
+}
+
 /** Every word of `query` must occur in the name or province. Matches by name come first. */
 export function searchRegencies(query: string): Regency[] {
   const words = query
@@ -55,7 +59,9 @@ export function searchRegencies(query: string): Regency[] {
     .split(/[\s,.]+/)
     .map(toSearchText);
   const hasEveryWord = (text: string) => words.every((word) => toSearchText(text).includes(word));
-  const matches = regencies.filter(({ name, province }) => hasEveryWord(name + province));
+  const matches = regencies
+    .filter(({ name, province }) => hasEveryWord(name + province))
+    .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
   return [
     ...matches.filter(({ name }) => hasEveryWord(name)),
     ...matches.filter(({ name }) => !hasEveryWord(name)),
