@@ -114,9 +114,7 @@ class BondOrderHandler(PaymentHandler[BondOrderDetails]):
     def apply_payment(self, payment: Payment[BondOrderDetails]) -> PaymentEffect:
         details = payment.details
         # The shared lock holds off an edit of the series until this order is visible to it.
-        series = db.session.get_one(
-            BondSeries, details.series_id, with_for_update={"read": True, "key_share": True}
-        )
+        series = db.session.get_one(BondSeries, details.series_id, with_for_update={"read": True})
         if BondTerms.model_validate(series) != details.series:
             raise QuoteExpiredError(f"The terms of {series.code} changed after the quote")
         check_order(payment.customer_id, series, details.units)

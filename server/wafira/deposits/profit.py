@@ -44,7 +44,7 @@ def pay_profit_share(share_id: UUID) -> None:
     income = db.session.scalars(
         sa.select(PoolIncome)
         .where(PoolIncome.month == share.income_month)
-        .with_for_update(read=True, key_share=True)
+        .with_for_update(read=True)
     ).one()
     profit = calculate_profit(deposit.principal, share.ratio, income)
     share.net_amount = profit.net
