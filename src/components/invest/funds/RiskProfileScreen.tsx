@@ -28,9 +28,9 @@ export function RiskProfileScreen({ navigation, route }: RootScreenProps<'RiskPr
     mutationFn: () => api.put('/funds/risk-profile', { body: { answers } }),
     onSuccess: () => invalidatePath('/funds'),
   });
-  const canStepBack = questionIndex > 0 && !scoring.data;
-  const stepBack = () => setQuestionIndex(questionIndex - 1);
-  useBackHandler(canStepBack ? stepBack : undefined);
+  const handleBack = () =>
+    questionIndex > 0 && !scoring.data ? setQuestionIndex(questionIndex - 1) : navigation.goBack();
+  useBackHandler(handleBack);
 
   if (scoring.data) {
     const { level } = scoring.data;
@@ -67,7 +67,7 @@ export function RiskProfileScreen({ navigation, route }: RootScreenProps<'RiskPr
     <Screen
       title={t('invest.funds.profile.title')}
       step={{ number: questionIndex + 1, count: QUESTIONS.length }}
-      onBack={canStepBack ? stepBack : undefined}
+      onBack={handleBack}
       footer={
         <Button
           label={t('common.continue')}

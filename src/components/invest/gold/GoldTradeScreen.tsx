@@ -36,7 +36,11 @@ export function GoldTradeScreen({ route }: RootScreenProps<'GoldTrade'>) {
   const price = useGoldPrice().data;
   const freeGrams = useGoldHolding().data?.freeGrams ?? '0';
   const { control, handleSubmit, setValue } = useForm({
-    defaultValues: { unit: isBuying ? 'rupiah' : 'grams', amount: '', grams: '' },
+    defaultValues: {
+      unit: isBuying ? ('rupiah' as const) : ('grams' as const),
+      amount: '',
+      grams: '',
+    },
     resolver: zodResolver(
       z.discriminatedUnion('unit', [
         z.object({ unit: z.literal('rupiah'), amount: createRupiahField(t), grams: z.string() }),
