@@ -10,7 +10,7 @@ test('two school bills are paid at once, the older one included by itself', asyn
   const customer = await bank.createCustomer({ balance: 2_000_000 });
   await phone.launch(customer);
   await openCategory(phone, 'Education fee');
-  await phone.fill('Name, city, code or VA number', 'cendekia depok');
+  await phone.fill('Name, city or code', 'cendekia depok');
   await expect(phone.findText('Universitas')).toBeHidden();
   await phone.tap('SMA Islam Cendekia Lazuar');
   await phone.fill('Student number', '002 4118');

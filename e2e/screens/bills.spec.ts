@@ -33,7 +33,7 @@ test('each answer of a school', async ({ phone, bank }) => {
   await phone.expectText('Save a number when');
   await phone.capture('bills/hub-empty');
   await phone.tap('Education fee');
-  await phone.fill('Name, city, code or VA number', 'sekolah antah');
+  await phone.fill('Name, city or code', 'sekolah antah');
   await phone.expectText('No match');
   await phone.capture('bills/no-match');
   for (const [sampleLabel, text, name] of SCHOOL_STATES) {

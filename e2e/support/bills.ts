@@ -10,7 +10,7 @@ export async function pasteVirtualAccount(
   sampleLabel: string
 ): Promise<void> {
   const virtualAccount = await bank.getSample(sampleLabel);
-  await phone.fill('Name, city, code or VA number', virtualAccount);
+  await phone.fill('Name, city or code', virtualAccount);
   await phone.tap(`Student number ${virtualAccount.slice(4)}`);
 }
 

@@ -62,3 +62,16 @@ def test_long_result_is_cut_and_says_so(app, customer):
     result = search_institutions(customer, "contoh")
 
     assert (len(result["items"]), result["hasMore"]) == (20, True)
+
+
+def test_code_that_also_reads_as_a_virtual_account_gives_both(app, customer):
+    with app.app_context():
+        store_billers(
+            [
+                create_biller(code, BillerCategory.EDUCATION, "MTs Contoh", None, 0)
+                for code in ["812", "81200345"]
+            ]
+        )
+        db.session.commit()
+
+    assert list_codes(customer, "81200345") == ["812", "81200345"]

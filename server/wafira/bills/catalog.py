@@ -143,19 +143,16 @@ def find_billers_by_terms(
 
 def search_billers(category: BillerCategory, search: str) -> BillerMatchList:
     digits = parse_digits(search)
-    if digits and (matches := find_virtual_accounts(category, digits)):
-        return BillerMatchList(items=matches, has_more=False)
+    account_matches = find_virtual_accounts(category, digits) if digits else []
     limit = MAX_RESULT_COUNT + 1
     if terms := split_terms(search):
         billers = find_billers_by_terms(category, terms, limit)
     else:
         statement = sa.select(Biller).where(Biller.category == category, Biller.is_enabled)
         billers = list(db.session.scalars(statement.order_by(Biller.name).limit(limit)))
-    return BillerMatchList(
-        # A biller repeats when two of its words start with the longest term.
-        items=[
-            BillerMatch(biller=BillerResponse.model_validate(biller), customer_number=None)
-            for biller in dict.fromkeys(billers[:MAX_RESULT_COUNT])
-        ],
-        has_more=len(billers) == limit,
-    )
+    # A biller repeats when two of its words start with the longest term.
+    name_matches = [
+        BillerMatch(biller=BillerResponse.model_validate(biller), customer_number=None)
+        for biller in dict.fromkeys(billers[:MAX_RESULT_COUNT])
+    ]
+    return BillerMatchList(items=account_matches + name_matches, has_more=len(billers) == limit)

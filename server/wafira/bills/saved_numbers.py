@@ -111,7 +111,8 @@ def save_number(customer_id: UUID, request: SaveBillNumberRequest) -> SavedBillN
     ) or create_saved_number(customer_id, biller, customer_number)
     has_reminders = request.has_reminders and biller.order_kind is OrderKind.BILLS
     saved_number.nickname = request.nickname
-    saved_number.next_check_at = get_next_check_time() if has_reminders else None
+    next_check_at = saved_number.next_check_at or get_next_check_time()
+    saved_number.next_check_at = next_check_at if has_reminders else None
     db.session.add(saved_number)
     db.session.flush()
     return create_saved_number_response(saved_number)

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePagedQuery } from '../../hooks/useApiQuery';
 import type { RootScreenProps } from '../../navigation/types';
 import type { Transaction } from '../../services/api';
-import { PagedList, Screen, Text } from '../common';
+import { spacing } from '../../theme';
+import { Card, ListRow, PagedList, Screen } from '../common';
 import { TransactionItem } from '../payment';
 import { useBiller } from './hooks/useBillers';
-import { describeCustomerNumber } from './utils/customerNumbers';
+import { CATEGORY_STYLES } from './utils/categories';
+import { labelCustomerNumber } from './utils/customerNumbers';
 import { getItemTitle } from './utils/describeItems';
 
 function describePaidItems({ details }: Transaction): string | undefined {
@@ -26,7 +29,15 @@ export function BillHistoryScreen({ route }: RootScreenProps<'BillHistory'>) {
       <PagedList
         query={query}
         ListHeaderComponent={
-          biller && <Text color="textMuted">{describeCustomerNumber(biller, customerNumber)}</Text>
+          biller && (
+            <Card isList style={styles.header}>
+              <ListRow
+                {...CATEGORY_STYLES[biller.category]}
+                title={biller.name}
+                subtitle={labelCustomerNumber(biller, customerNumber)}
+              />
+            </Card>
+          )
         }
         renderItem={({ item }) => (
           <TransactionItem transaction={item} title={describePaidItems(item)} />
@@ -40,3 +51,5 @@ export function BillHistoryScreen({ route }: RootScreenProps<'BillHistory'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { marginTop: spacing.xs, marginBottom: spacing.sm } });

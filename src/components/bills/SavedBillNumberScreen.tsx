@@ -5,7 +5,6 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { pickText } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
 import {
@@ -17,14 +16,13 @@ import {
   ListRow,
   QueryView,
   Screen,
-  showToast,
   SwitchRow,
 } from '../common';
 import { useBiller } from './hooks/useBillers';
 import { findSavedNumber, refreshSavedNumbers, useSavedNumbers } from './hooks/useSavedNumbers';
 import type { Biller, SavedBillNumber } from './types';
 import { CATEGORY_STYLES } from './utils/categories';
-import { formatCustomerNumber } from './utils/customerNumbers';
+import { labelCustomerNumber } from './utils/customerNumbers';
 
 const MAX_NICKNAME_LENGTH = 40;
 
@@ -87,10 +85,7 @@ function SavedNumberForm({
   const saving = useMutation({
     mutationFn: (values: { nickname: string; hasReminders: boolean }) =>
       api.put('/bills/saved-numbers', { body: { billerId: biller.id, customerNumber, ...values } }),
-    onSuccess() {
-      showToast(t('bills.saved.done'));
-      closeScreen();
-    },
+    onSuccess: closeScreen,
   });
   const removal = useMutation({
     mutationFn: (id: string) => api.delete('/bills/saved-numbers/{id}', { path: { id } }),
@@ -114,7 +109,7 @@ function SavedNumberForm({
         <ListRow
           {...CATEGORY_STYLES[biller.category]}
           title={biller.name}
-          subtitle={`${pickText(biller.numberLabel)} ${formatCustomerNumber(biller, customerNumber)}`}
+          subtitle={labelCustomerNumber(biller, customerNumber)}
         />
       </Card>
       <FormTextField

@@ -20,11 +20,11 @@ export const bills = {
     ewallet: { en: 'With just a mobile number', id: 'Cukup dengan nomor ponsel' },
   },
   search: {
-    institution: { en: 'Name, city, code or VA number', id: 'Nama, kota, kode, atau nomor VA' },
+    institution: { en: 'Name, city or code', id: 'Nama, kota, atau kode' },
     provider: { en: 'Search by name or city', id: 'Cari nama atau kota' },
     hint: {
-      en: 'Have a virtual-account (VA) number from the school? Paste it whole.',
-      id: 'Punya nomor virtual account (VA) dari sekolah? Tempel seluruhnya.',
+      en: 'Or paste the whole virtual-account number here.',
+      id: 'Atau tempel nomor virtual account lengkap di sini.',
     },
     institutions: { en: 'Institutions', id: 'Institusi' },
     providers: { en: 'Providers', id: 'Penyedia' },
@@ -150,7 +150,6 @@ export const bills = {
     },
     overdue: { en: 'Overdue', id: 'Terlambat' },
     due: { en: 'Due {{dueDay}}', id: 'Tempo {{dueDay}}' },
-    done: { en: 'Number saved', id: 'Nomor tersimpan' },
     remove: { en: 'Remove', id: 'Hapus' },
     removeTitle: { en: 'Remove {{nickname}}?', id: 'Hapus {{nickname}}?' },
     removeText: {

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, Text as NativeText, useWindowDimensions } from 'react-native';
 import type { Transaction } from '../../../services/api';
 import { spacing } from '../../../theme';
 import { formatDecimal } from '../../../utils/formatNumbers';
@@ -8,7 +8,7 @@ import { groupInFours } from '../utils/customerNumbers';
 
 const MAX_TOKEN_FONT_SIZE = 21;
 // Keeps the token's 24 characters on one line inside the receipt.
-const TOKEN_FONT_SIZE_PER_POINT = 0.053;
+const TOKEN_FONT_SIZE_PER_POINT = 0.049;
 
 /** The token, the promise of it, or why the biller refused. */
 export function BillReceiptHighlight({ transaction }: { transaction: Transaction }) {
@@ -28,7 +28,17 @@ export function BillReceiptHighlight({ transaction }: { transaction: Transaction
           {t('bills.receipt.token', { kwh: formatDecimal(token.kwh) })}
         </Text>
         <Text variant="title" align="center" selectable style={{ fontSize }}>
-          {groupInFours(token.number)}
+          {groupInFours(token.number)
+            .split(/( )/)
+            .map((part, index) =>
+              part === ' ' ? (
+                <NativeText key={index} style={styles.groupGap}>
+                  {part}
+                </NativeText>
+              ) : (
+                part
+              )
+            )}
         </Text>
         <Button
           variant="link"
@@ -50,4 +60,7 @@ export function BillReceiptHighlight({ transaction }: { transaction: Transaction
   );
 }
 
-const styles = StyleSheet.create({ token: { paddingHorizontal: spacing.xs, paddingBottom: 0 } });
+const styles = StyleSheet.create({
+  token: { paddingHorizontal: spacing.xs, paddingBottom: 0 },
+  groupGap: { letterSpacing: 3 },
+});

@@ -1,12 +1,12 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { pickText } from '../../../i18n';
 import type { Schemas } from '../../../services/api';
 import { Card, Column, ListRow, SectionHeader, StateMessage, Text } from '../../common';
 import { cacheBiller } from '../hooks/useBillers';
 import type { Biller, BillerCategory } from '../types';
 import { CATEGORY_STYLES } from '../utils/categories';
+import { labelCustomerNumber } from '../utils/customerNumbers';
 
 export function describeBiller({ category, city, code, fee }: Biller, t: TFunction): string {
   const feeText = fee ? t('bills.number.fee', { fee }) : t('bills.number.noFee');
@@ -62,7 +62,7 @@ export function BillerMatches({ category, matches, isSearching }: BillerMatchesP
             title={match.biller.name}
             subtitle={
               match.customerNumber
-                ? `${pickText(match.biller.numberLabel)} ${match.customerNumber}`
+                ? labelCustomerNumber(match.biller, match.customerNumber)
                 : describeBiller(match.biller, t)
             }
             subtitleColor={match.customerNumber ? 'accent' : undefined}

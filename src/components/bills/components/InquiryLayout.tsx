@@ -80,8 +80,14 @@ function CustomerHeader({ biller, order }: { biller: Biller; order: BillOrder })
   const customerName = inquiryQuery.data?.customerName;
   const name = customerName ?? savedNumber?.nickname;
   const isNumberKnown =
-    !inquiryQuery.isPending &&
-    !hasErrorCode(inquiryQuery.error, 'BILL_CUSTOMER_NOT_FOUND', 'BILL_NUMBER_INVALID');
+    !!customerName ||
+    hasErrorCode(
+      inquiryQuery.error,
+      'BILL_NOTHING_DUE',
+      'BILL_ALREADY_PAID',
+      'BILL_PERIOD_CLOSED',
+      'WALLET_FULL'
+    );
   const { icon, tone } = CATEGORY_STYLES[biller.category];
   // Only a student's name is unmasked.
   const suggestedNickname = biller.category === 'education' ? customerName : undefined;

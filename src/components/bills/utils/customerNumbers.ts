@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { pickText } from '../../../i18n';
 import { formatPhoneNumber } from '../../../utils/formatNumbers';
 import { createParsedField } from '../../../utils/formFields';
 import { normalizePhoneNumber, parseDigits } from '../../../utils/parseInput';
@@ -51,5 +52,10 @@ export function formatCustomerNumber(biller: Biller, customerNumber: string): st
 
 export function describeCustomerNumber(biller: Biller, customerNumber: string): string {
   const unbreakableNumber = formatCustomerNumber(biller, customerNumber).replace(/ /g, '\u00a0');
-  return `${biller.name} · ${unbreakableNumber}`;
+  // An institution's name fills a line by itself.
+  return [biller.name, unbreakableNumber].join(biller.category === 'education' ? '\n' : ' · ');
+}
+
+export function labelCustomerNumber(biller: Biller, customerNumber: string): string {
+  return `${pickText(biller.numberLabel)} ${formatCustomerNumber(biller, customerNumber)}`;
 }
