@@ -28,17 +28,27 @@ PAST_BUY_PER_GRAM = 1_250_000
 
 def create_sample_dealer(name: str = "Auto Nusantara", city: str = "Jakarta Selatan") -> Dealer:
     holder = create_sample_customer(full_name=f"PT {name}", pin=None, email=None)
-    dealer = Dealer(name=name, city=city, account_id=holder.account_id)
+    dealer = Dealer(
+        name=name,
+        city=city,
+        account_number=holder.account_number,
+        account_holder_name=holder.full_name,
+        account_id=holder.account_id,
+    )
     db.session.add(dealer)
     db.session.flush()
     return dealer
 
 
 def create_sample_contract(
-    customer_id: UUID, order: InstalmentOrder, start_date: date, paid_count: int
+    customer_id: UUID,
+    order: InstalmentOrder,
+    start_date: date,
+    paid_count: int,
+    buy_per_gram: int = PAST_BUY_PER_GRAM,
 ) -> InstalmentContract:
     """Create a contract signed on `start_date`. Its past payments are not in the ledger."""
-    price_per_gram = PAST_BUY_PER_GRAM if isinstance(order, GoldInstalmentOrder) else None
+    price_per_gram = buy_per_gram if isinstance(order, GoldInstalmentOrder) else None
     terms = price_instalment_order(customer_id, order, price_per_gram=price_per_gram)
     terms.start_date = start_date
     terms.first_due_date = calculate_due_date(start_date, 1)

@@ -81,6 +81,9 @@ class Dealer(Base):
     created_at: Mapped[CreatedAt]
     name: Mapped[str]
     city: Mapped[str]
+    # As staff entered them; `verify_dealer_account` checks both and sets `account_id`.
+    account_number: Mapped[str]
+    account_holder_name: Mapped[str]
     account_id: Mapped[AccountId] = mapped_column(unique=True)
     is_active: Mapped[bool] = mapped_column(default=True)
 
@@ -155,7 +158,6 @@ class InstalmentContract(Base):
         sa.Index(
             None, "next_notice_date", postgresql_where=sa.text("next_notice_date IS NOT NULL")
         ),
-        sa.Index(None, "next_due_date", postgresql_where=sa.text("next_due_date IS NOT NULL")),
     )
 
     id: Mapped[ApplicationId] = mapped_column(primary_key=True)

@@ -18,7 +18,6 @@ from wafira.financing.settings import (
     INSTALMENT_SETTINGS,
     AffordabilitySettings,
     InstalmentSettings,
-    MultipurposeSettings,
 )
 from wafira.financing.terms import (
     GOODS_PURPOSES,

@@ -1,5 +1,6 @@
 """Simulating, submitting, deciding, cancelling and expiring applications."""
 
+from datetime import timedelta
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -35,7 +36,6 @@ from wafira.jobs import process_rows
 from wafira.money import format_rupiah
 from wafira.rate_limits import RateLimit, enforce_rate_limit
 from wafira.reviews.service import open_review
-from datetime import timedelta
 
 SUBMISSION_LIMIT = RateLimit("financing_application", 20, timedelta(days=1))
 

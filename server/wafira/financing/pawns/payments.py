@@ -5,7 +5,6 @@ from uuid import UUID
 from wafira.clock import get_business_date, get_current_time
 from wafira.context import get_config
 from wafira.financing.errors import FinancingClosedError, PawnNotRenewableError
-from wafira.gold.trading import GOLD_QUOTE_LIFETIME
 from wafira.financing.models import Pawn, PawnStatus
 from wafira.financing.pawn_rules import (
     PAWN_TERM,
@@ -31,6 +30,7 @@ from wafira.financing.settings import PawnSettings
 from wafira.gold.holdings import move_gold
 from wafira.gold.models import GoldBucket
 from wafira.gold.prices import get_tradable_gold_price
+from wafira.gold.trading import GOLD_QUOTE_LIFETIME
 from wafira.ledger.models import TransactionType
 from wafira.payments.errors import AmountAboveMaximumError, QuoteExpiredError
 from wafira.payments.handlers import Payment, PaymentEffect, PaymentHandler

@@ -4,7 +4,6 @@ from wafira.api.schemas import LocalizedText
 from wafira.clock import get_business_date
 from wafira.context import get_config
 from wafira.database import generate_id
-from wafira.gold.trading import GOLD_TRADING
 from wafira.financing.errors import PawnSaleRefusedError
 from wafira.financing.formatting import format_date, format_grams
 from wafira.financing.models import Pawn, PawnEntryKind, PawnStatus
@@ -19,6 +18,7 @@ from wafira.financing.pawns.service import add_entry, calculate_debt, reduce_deb
 from wafira.gold.holdings import move_gold, remove_gold
 from wafira.gold.models import GoldBucket, GoldPrice
 from wafira.gold.prices import calculate_sell_value, get_tradable_gold_price
+from wafira.gold.trading import GOLD_TRADING
 from wafira.ledger.models import Direction, TransactionType
 from wafira.ledger.posting import Posting, TransactionDraft, record_transactions
 from wafira.money import format_rupiah
