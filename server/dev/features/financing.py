@@ -63,7 +63,7 @@ def seed_history(customer: SampleCustomer) -> None:
 
 @blueprint.post("/financing/plans")
 def give_gold_plan() -> JsonObject:
-    """Give the signed-in customer a 10 g plan with the query's `paidCount` of 60 instalments paid."""
+    """Give the signed-in customer a 10 g plan with `paidCount` of 60 instalments paid."""
     authenticate_customer()
     plan = create_sample_plan(
         get_customer_id(), int(request.args["paidCount"]), int(request.args.get("overdueCount", 0))

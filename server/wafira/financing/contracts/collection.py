@@ -85,8 +85,14 @@ def debit_instalment(
     )
     amount = format_rupiah(instalment.amount)
     body = LocalizedText(
-        en=f"Instalment {instalment.number} of {contract.tenor_months}, {amount}, was paid by automatic debit.",
-        id=f"Angsuran ke-{instalment.number} dari {contract.tenor_months} sebesar {amount} sudah dibayar lewat autodebit.",
+        en=(
+            f"Instalment {instalment.number} of {contract.tenor_months}, {amount}, was paid by "
+            "automatic debit."
+        ),
+        id=(
+            f"Angsuran ke-{instalment.number} dari {contract.tenor_months} sebesar {amount} "
+            "sudah dibayar lewat autodebit."
+        ),
     )
     notify_about_contract(contract, NotificationCategory.TRANSACTION, body)
 
@@ -96,8 +102,14 @@ def postpone_debit(contract: InstalmentContract, instalment: FinancingSchedule) 
     if contract.next_debit_date == instalment.due_date:
         amount = format_rupiah(instalment.amount)
         body = LocalizedText(
-            en=f"We could not debit {amount}. Check your account and balance; we try again every day, with no late fee.",
-            id=f"Autodebit {amount} belum berhasil. Periksa rekening dan saldo Anda; kami coba lagi setiap hari, tanpa denda.",
+            en=(
+                f"We could not debit {amount}. Check your account and balance; we try again "
+                "every day, with no late fee."
+            ),
+            id=(
+                f"Autodebit {amount} belum berhasil. Periksa rekening dan saldo Anda; kami coba "
+                "lagi setiap hari, tanpa denda."
+            ),
         )
         notify_about_contract(contract, NotificationCategory.REMINDER, body)
     contract.next_debit_date = get_business_date() + ONE_DAY
@@ -141,8 +153,14 @@ def send_instalment_notice(contract_id: UUID) -> None:
     else:
         contract.next_notice_date = None
         body = LocalizedText(
-            en=f"Your instalment of {amount} was due on {due_date}. Please pay it; there is no late fee.",
-            id=f"Angsuran {amount} sudah jatuh tempo pada {due_date}. Mohon segera dibayar; tidak ada denda.",
+            en=(
+                f"Your instalment of {amount} was due on {due_date}. Please pay it; there is no "
+                "late fee."
+            ),
+            id=(
+                f"Angsuran {amount} sudah jatuh tempo pada {due_date}. Mohon segera dibayar; "
+                "tidak ada denda."
+            ),
         )
     notify_about_contract(contract, NotificationCategory.REMINDER, body)
 

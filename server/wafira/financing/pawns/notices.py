@@ -37,8 +37,14 @@ def send_due_reminder(pawn: Pawn) -> None:
         NotificationCategory.REMINDER,
         LocalizedText(en="Your gold pawn is due soon", id="Gadai emas segera jatuh tempo"),
         LocalizedText(
-            en=f"Your pawn of {grams} is due on {due_date}. Redeem it for {debt} today, or renew it in the app.",
-            id=f"Gadai {grams} jatuh tempo pada {due_date}. Tebus hari ini dengan {debt}, atau perpanjang di aplikasi.",
+            en=(
+                f"Your pawn of {grams} is due on {due_date}. Redeem it for {debt} today, or "
+                "renew it in the app."
+            ),
+            id=(
+                f"Gadai {grams} jatuh tempo pada {due_date}. Tebus hari ini dengan {debt}, atau "
+                "perpanjang di aplikasi."
+            ),
         ),
     )
 
@@ -50,8 +56,15 @@ def send_sale_notice(pawn: Pawn) -> None:
         NotificationCategory.REMINDER,
         LocalizedText(en="Notice before your gold is sold", id="Pemberitahuan sebelum emas dijual"),
         LocalizedText(
-            en=f"Your pawn of {grams} is overdue. Unless you redeem or renew it, from {sale_date} we may sell enough gold to cover the debt. The rest returns to you.",
-            id=f"Gadai {grams} sudah lewat jatuh tempo. Jika tidak ditebus atau diperpanjang, mulai {sale_date} emas dapat kami jual sebatas utang. Sisanya kembali kepada Anda.",
+            en=(
+                f"Your pawn of {grams} is overdue. Unless you redeem or renew it, from "
+                f"{sale_date} we may sell enough gold to cover the debt. The rest returns to you."
+            ),
+            id=(
+                f"Gadai {grams} sudah lewat jatuh tempo. Jika tidak ditebus atau diperpanjang, "
+                f"mulai {sale_date} emas dapat kami jual sebatas utang. Sisanya kembali kepada "
+                "Anda."
+            ),
         ),
     )
 

@@ -31,7 +31,10 @@ def find_sale_refusal(pawn: Pawn) -> str | None:
     if pawn.status is not PawnStatus.ACTIVE:
         return "This pawn no longer holds gold."
     if get_business_date() < first_sale_date:
-        return f"The grace period has not ended. The gold can be sold from {format_date(first_sale_date)}."
+        return (
+            "The grace period has not ended. The gold can be sold from "
+            f"{format_date(first_sale_date)}."
+        )
     if find_sale_notice_time(pawn) is None:
         return "The sale notice has not been sent to the customer."
     return None
@@ -61,13 +64,22 @@ def describe_sale(sale: PawnSaleDetails) -> LocalizedText:
     if sale.shortfall:
         shortfall = format_rupiah(sale.shortfall)
         return LocalizedText(
-            en=f"We sold all {sold} of your pawned gold. {shortfall} is still owed, with no further fee.",
-            id=f"Seluruh {sold} emas gadai Anda sudah dijual. Sisa utang {shortfall}, tanpa biaya tambahan.",
+            en=(
+                f"We sold all {sold} of your pawned gold. {shortfall} is still owed, with no "
+                "further fee."
+            ),
+            id=(
+                f"Seluruh {sold} emas gadai Anda sudah dijual. Sisa utang {shortfall}, tanpa "
+                "biaya tambahan."
+            ),
         )
     returned, surplus = format_grams(sale.returned_grams), format_rupiah(sale.surplus)
     return LocalizedText(
         en=f"We sold {sold} to settle your pawn. {returned} and {surplus} were returned to you.",
-        id=f"{sold} emas dijual untuk melunasi gadai. {returned} dan {surplus} sudah dikembalikan kepada Anda.",
+        id=(
+            f"{sold} emas dijual untuk melunasi gadai. {returned} dan {surplus} sudah "
+            "dikembalikan kepada Anda."
+        ),
     )
 
 

@@ -1,0 +1,97 @@
+export const financingContracts = {
+  title: { en: 'My financings', id: 'Pembiayaan saya' },
+  active: { en: 'Active', id: 'Berjalan' },
+  closed: { en: 'Closed', id: 'Selesai' },
+  emptyActiveTitle: { en: 'No active financing', id: 'Belum ada pembiayaan berjalan' },
+  emptyActiveText: {
+    en: 'Once you sign a contract, its schedule and next due date appear here.',
+    id: 'Setelah akad, jadwal dan tanggal jatuh temponya tampil di sini.',
+  },
+  emptyClosedTitle: { en: 'Nothing closed yet', id: 'Belum ada yang selesai' },
+  emptyClosedText: {
+    en: 'Financings that you have paid off stay readable here.',
+    id: 'Pembiayaan yang sudah lunas tetap bisa dibaca di sini.',
+  },
+  detailTitle: { en: 'Financing', id: 'Pembiayaan' },
+  statuses: {
+    active: { en: 'Active', id: 'Berjalan' },
+    paid_off: { en: 'Paid off', id: 'Lunas' },
+    settled_early: { en: 'Settled early', id: 'Lunas lebih awal' },
+    pawned: { en: 'Settled by a pawn', id: 'Lunas lewat gadai' },
+  },
+  remaining: { en: 'Remaining amount', id: 'Sisa angsuran' },
+  progress: {
+    en: '{{paidCount}} of {{tenorMonths}} instalments paid',
+    id: '{{paidCount}} dari {{tenorMonths}} angsuran lunas',
+  },
+  nextInstalment: { en: 'Next instalment', id: 'Angsuran berikutnya' },
+  instalment: { en: 'Instalment {{number}}', id: 'Angsuran ke-{{number}}' },
+  instalmentOf: { en: '{{number}} of {{tenorMonths}}', id: '{{number}} dari {{tenorMonths}}' },
+  overdueText: {
+    en: 'There is no late fee. Please pay as soon as you can.',
+    id: 'Tidak ada denda. Mohon segera dibayar.',
+  },
+  payableFrom: {
+    en: 'You are up to date. The next instalment can be paid from {{date, date}}.',
+    id: 'Angsuran bulan ini sudah lunas. Angsuran berikutnya bisa dibayar mulai {{date, date}}.',
+  },
+  pay: { en: 'Pay instalment', id: 'Bayar angsuran' },
+  settle: { en: 'Settle early', id: 'Lunasi lebih awal' },
+  settleHint: {
+    en: '{{amount, rupiah}} today, saving {{discount, rupiah}}',
+    id: '{{amount, rupiah}} hari ini, hemat {{discount, rupiah}}',
+  },
+  automaticDebit: { en: 'Automatic debit', id: 'Autodebit' },
+  automaticDebitOn: {
+    en: 'Paid from your savings on each due date',
+    id: 'Dibayar dari tabungan setiap jatuh tempo',
+  },
+  automaticDebitOff: { en: 'Off. Turn it on with your PIN', id: 'Nonaktif. Aktifkan dengan PIN' },
+  authorizeDebit: {
+    en: 'Debit each instalment of {{amount, rupiah}} from account {{accountNumber}} when it is due',
+    id: 'Debit angsuran {{amount, rupiah}} dari rekening {{accountNumber}} setiap jatuh tempo',
+  },
+  pawnPlan: { en: 'Pawn this plan', id: 'Gadaikan cicilan ini' },
+  pawnPlanHint: {
+    en: 'Settle it and receive the rest in cash',
+    id: 'Lunasi sisanya dan terima dana tunai',
+  },
+  signedTerms: { en: 'Contract and terms', id: 'Akad dan ketentuan' },
+  goldReceived: {
+    en: '{{grams, grams}} is now in your gold holding.',
+    id: '{{grams, grams}} sudah masuk ke tabungan emas Anda.',
+  },
+  marginWaived: {
+    en: '{{amount, rupiah}} of margin was waived.',
+    id: 'Margin {{amount, rupiah}} dihapuskan.',
+  },
+  schedule: { en: 'Schedule', id: 'Jadwal angsuran' },
+  showSchedule: {
+    en: 'Show all {{instalmentCount}} instalments',
+    id: 'Tampilkan {{instalmentCount}} angsuran',
+  },
+  hideSchedule: { en: 'Show fewer', id: 'Tampilkan lebih sedikit' },
+  paid: { en: 'Paid', id: 'Lunas' },
+  late: { en: 'Overdue', id: 'Terlambat' },
+  payments: {
+    downPayment: { en: 'Financing down payment', id: 'Uang muka pembiayaan' },
+    disbursement: { en: 'Financing disbursement', id: 'Pencairan pembiayaan' },
+    instalment: { en: 'Instalment', id: 'Angsuran' },
+    automaticInstalment: { en: 'Instalment by automatic debit', id: 'Angsuran autodebit' },
+    settlement: { en: 'Early settlement', id: 'Pelunasan lebih awal' },
+    dealer: { en: 'Vehicle sale', id: 'Penjualan kendaraan' },
+    buyer: { en: 'Buyer', id: 'Pembeli' },
+    discount: { en: 'Margin waived', id: 'Potongan margin' },
+    remainingAfter: { en: 'Remaining afterwards', id: 'Sisa setelah ini' },
+    goldToHolding: { en: 'Gold to your holding', id: 'Masuk tabungan emas' },
+    signAndPay: { en: 'Sign and pay {{total, rupiah}}', id: 'Setujui dan bayar {{total, rupiah}}' },
+    signAndReceive: {
+      en: 'Sign and receive {{total, rupiah}}',
+      id: 'Setujui dan terima {{total, rupiah}}',
+    },
+    downPaymentRaised: {
+      en: 'The minimum down payment has risen since you applied, so this is more than in your application.',
+      id: 'Uang muka minimal naik sejak Anda mengajukan, sehingga jumlah ini lebih besar dari pengajuan.',
+    },
+  },
+};
