@@ -47,7 +47,7 @@ function GoldInstalmentForm({
     mode: 'onTouched',
     resolver: zodResolver(orderSchema),
     defaultValues: {
-      product: 'gold_instalment',
+      product: 'gold_instalment' as const,
       grams: toGramsText(previous?.order.grams ?? 5),
       tenorMonths: previous?.order.tenorMonths ?? DEFAULT_TENOR_MONTHS,
       downPayment: toAmountText(previous?.order.downPayment),

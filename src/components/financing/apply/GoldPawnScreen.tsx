@@ -74,7 +74,7 @@ function GoldPawnForm({
     mode: 'onTouched',
     resolver: zodResolver(orderSchema),
     defaultValues: {
-      product: 'gold_pawn',
+      product: 'gold_pawn' as const,
       grams: toGramsText(previous?.order.grams ?? freeGrams),
       planId: requestedPlanId ?? '',
       loanAmount: toAmountText(previous?.order.loanAmount),

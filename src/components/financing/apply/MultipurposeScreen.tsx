@@ -58,7 +58,7 @@ function MultipurposeForm({ options, previous }: ApplicationFormProps<'multipurp
     mode: 'onTouched',
     resolver: zodResolver(orderSchema.extend(createIncomeFields(t))),
     defaultValues: {
-      product: 'multipurpose',
+      product: 'multipurpose' as const,
       purpose: previous?.order.purpose ?? 'renovation',
       amount: toAmountText(previous?.order.amount),
       tenorMonths: previous?.order.tenorMonths ?? DEFAULT_TENOR_MONTHS,

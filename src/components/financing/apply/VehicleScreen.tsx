@@ -55,7 +55,7 @@ function VehicleForm({ options, previous }: ApplicationFormProps<'vehicle', Cata
       })
     ),
     defaultValues: {
-      product: 'vehicle',
+      product: 'vehicle' as const,
       vehicleType: previous?.order.vehicleType ?? 'new_car',
       price: toAmountText(previous?.order.price),
       downPayment: toAmountText(previous?.order.downPayment),
