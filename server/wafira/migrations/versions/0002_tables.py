@@ -10,10 +10,12 @@ down_revision = "0001"
 APPEND_ONLY_TABLES = [
     "audit_events",
     "bond_coupon_payments",
+    "financing_application_events",
     "fund_navs",
     "gold_movements",
     "incoming_transfers",
     "ledger_entries",
+    "pawn_entries",
 ]
 
 
@@ -984,6 +986,22 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "dealers",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("city", sa.Text(), nullable=False),
+        sa.Column("account_number", sa.Text(), nullable=False),
+        sa.Column("account_holder_name", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_dealers_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_dealers")),
+        sa.UniqueConstraint("account_id", name=op.f("uq_dealers_account_id")),
+    )
+    op.create_table(
         "deposits",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1031,6 +1049,91 @@ def upgrade() -> None:
         ["next_profit_date"],
         unique=False,
         postgresql_where=sa.text("next_profit_date IS NOT NULL"),
+    )
+    op.create_table(
+        "financing_applications",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "product",
+            sa.Enum(
+                "gold_instalment",
+                "gold_pawn",
+                "multipurpose",
+                "vehicle",
+                name="financingproduct",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "reviewing",
+                "approved",
+                "rejected",
+                "disbursed",
+                "cancelled",
+                "expired",
+                name="financingapplicationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("tenor_months", sa.BigInteger(), nullable=True),
+        sa.Column("down_payment", sa.BigInteger(), nullable=False),
+        sa.Column("collateral_ref", sa.Uuid(), nullable=True),
+        sa.Column("income_document_id", sa.Uuid(), nullable=True),
+        sa.Column("reason", sa.Text(), nullable=True),
+        sa.Column("accept_by", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("order", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("terms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["collateral_ref"],
+            ["financing_applications.id"],
+            name=op.f("fk_financing_applications_collateral_ref"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_financing_applications_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["income_document_id"],
+            ["kyc_documents.id"],
+            name=op.f("fk_financing_applications_income_document_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_financing_applications")),
+    )
+    op.create_index(
+        op.f("ix_financing_applications_accept_by"),
+        "financing_applications",
+        ["accept_by"],
+        unique=False,
+        postgresql_where=sa.text("status = 'approved'"),
+    )
+    op.create_index(
+        op.f("ix_financing_applications_collateral_ref"),
+        "financing_applications",
+        ["collateral_ref"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('submitted', 'reviewing', 'approved', 'disbursed')"),
+    )
+    op.create_index(
+        op.f("ix_financing_applications_customer_id_created_at_id"),
+        "financing_applications",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_financing_applications_customer_id_product"),
+        "financing_applications",
+        ["customer_id", "product"],
+        unique=True,
+        postgresql_where=sa.text("status IN ('submitted', 'reviewing', 'approved')"),
     )
     op.create_table(
         "fund_holdings",
@@ -1436,6 +1539,67 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "financing_application_events",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "submitted",
+                "reviewing",
+                "approved",
+                "rejected",
+                "disbursed",
+                "cancelled",
+                "expired",
+                name="financingapplicationstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["financing_applications.id"],
+            name=op.f("fk_financing_application_events_application_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_financing_application_events")),
+        sa.UniqueConstraint(
+            "application_id",
+            "status",
+            name=op.f("uq_financing_application_events_application_id_status"),
+        ),
+        info={"append_only": True},
+    )
+    op.create_table(
+        "financing_schedules",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("application_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.BigInteger(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("principal", sa.BigInteger(), nullable=False),
+        sa.Column("paid", sa.Boolean(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["application_id"],
+            ["financing_applications.id"],
+            name=op.f("fk_financing_schedules_application_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_financing_schedules_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_financing_schedules")),
+        sa.UniqueConstraint(
+            "application_id", "number", name=op.f("uq_financing_schedules_application_id_number")
+        ),
+    )
+    op.create_table(
         "fund_orders",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1498,6 +1662,84 @@ def upgrade() -> None:
         info={"append_only": True},
     )
     op.create_table(
+        "instalment_contracts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "product",
+            sa.Enum(
+                "gold_instalment",
+                "gold_pawn",
+                "multipurpose",
+                "vehicle",
+                name="financingproduct",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "paid_off",
+                "settled_early",
+                "pawned",
+                name="instalmentcontractstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("start_date", sa.Date(), nullable=False),
+        sa.Column("tenor_months", sa.BigInteger(), nullable=False),
+        sa.Column("monthly_amount", sa.BigInteger(), nullable=False),
+        sa.Column("margin", sa.BigInteger(), nullable=False),
+        sa.Column("grams", sa.Numeric(precision=18, scale=4), nullable=True),
+        sa.Column("paid_count", sa.BigInteger(), nullable=False),
+        sa.Column("paid_amount", sa.BigInteger(), nullable=False),
+        sa.Column("remaining_amount", sa.BigInteger(), nullable=False),
+        sa.Column("remaining_principal", sa.BigInteger(), nullable=False),
+        sa.Column("waived_margin", sa.BigInteger(), nullable=False),
+        sa.Column("next_due_date", sa.Date(), nullable=True),
+        sa.Column("next_notice_date", sa.Date(), nullable=True),
+        sa.Column("next_debit_date", sa.Date(), nullable=True),
+        sa.Column("debit_account_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_instalment_contracts_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["debit_account_id"],
+            ["accounts.id"],
+            name=op.f("fk_instalment_contracts_debit_account_id"),
+        ),
+        sa.ForeignKeyConstraint(
+            ["id"], ["financing_applications.id"], name=op.f("fk_instalment_contracts_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_instalment_contracts")),
+    )
+    op.create_index(
+        op.f("ix_instalment_contracts_customer_id"),
+        "instalment_contracts",
+        ["customer_id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_instalment_contracts_next_debit_date"),
+        "instalment_contracts",
+        ["next_debit_date"],
+        unique=False,
+        postgresql_where=sa.text("next_debit_date IS NOT NULL"),
+    )
+    op.create_index(
+        op.f("ix_instalment_contracts_next_notice_date"),
+        "instalment_contracts",
+        ["next_notice_date"],
+        unique=False,
+        postgresql_where=sa.text("next_notice_date IS NOT NULL"),
+    )
+    op.create_table(
         "ledger_entries",
         sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -1538,6 +1780,64 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_ledger_entries_transaction_id"), "ledger_entries", ["transaction_id"], unique=False
+    )
+    op.create_table(
+        "pawns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "active",
+                "redeemed",
+                "sold",
+                "shortfall",
+                name="pawnstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("grams", sa.Numeric(precision=18, scale=4), nullable=False),
+        sa.Column("principal", sa.BigInteger(), nullable=False),
+        sa.Column("appraised_value", sa.BigInteger(), nullable=False),
+        sa.Column("storage_fee_rate", sa.Numeric(precision=7, scale=6), nullable=False),
+        sa.Column("storage_fee", sa.BigInteger(), nullable=False),
+        sa.Column("charged_through", sa.Date(), nullable=False),
+        sa.Column("unpaid_fee", sa.BigInteger(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("next_notice_date", sa.Date(), nullable=True),
+        sa.Column("sale_notice_id", sa.Uuid(), nullable=True),
+        sa.Column("sold_grams", sa.Numeric(precision=18, scale=4), nullable=True),
+        sa.CheckConstraint(
+            "principal >= 0 AND unpaid_fee >= 0", name=op.f("ck_pawns_debt_not_negative")
+        ),
+        sa.ForeignKeyConstraint(["account_id"], ["accounts.id"], name=op.f("fk_pawns_account_id")),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_pawns_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["id"], ["financing_applications.id"], name=op.f("fk_pawns_id")),
+        sa.ForeignKeyConstraint(
+            ["sale_notice_id"], ["notifications.id"], name=op.f("fk_pawns_sale_notice_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pawns")),
+    )
+    op.create_index(op.f("ix_pawns_customer_id"), "pawns", ["customer_id"], unique=False)
+    op.create_index(
+        op.f("ix_pawns_due_date"),
+        "pawns",
+        ["due_date"],
+        unique=False,
+        postgresql_where=sa.text("status = 'active'"),
+    )
+    op.create_index(
+        op.f("ix_pawns_next_notice_date"),
+        "pawns",
+        ["next_notice_date"],
+        unique=False,
+        postgresql_where=sa.text("next_notice_date IS NOT NULL"),
     )
     op.create_table(
         "pending_bills",
@@ -1606,6 +1906,45 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_support_cases_transaction_id"), "support_cases", ["transaction_id"], unique=False
     )
+    op.create_table(
+        "pawn_entries",
+        sa.Column("id", sa.BigInteger(), sa.Identity(always=False), nullable=False),
+        sa.Column("pawn_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum(
+                "loan",
+                "storage_fee",
+                "admin_fee",
+                "admin_fee_payment",
+                "storage_fee_payment",
+                "loan_payment",
+                "sale",
+                "surplus",
+                name="pawnentrykind",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("entry_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.Column("period_end", sa.Date(), nullable=True),
+        sa.Column("appraised_value", sa.BigInteger(), nullable=True),
+        sa.Column("storage_fee_rate", sa.Numeric(precision=7, scale=6), nullable=True),
+        sa.ForeignKeyConstraint(["pawn_id"], ["pawns.id"], name=op.f("fk_pawn_entries_pawn_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_pawn_entries_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pawn_entries")),
+        info={"append_only": True},
+    )
+    op.create_index(op.f("ix_pawn_entries_pawn_id"), "pawn_entries", ["pawn_id"], unique=False)
     for name in APPEND_ONLY_TABLES:
         op.execute(
             f"CREATE TRIGGER {name}_append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON {name} "
