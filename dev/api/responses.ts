@@ -39,6 +39,7 @@ const qrOrder = {
     price: 25_000,
     tip: 0,
     merchantFee: 0,
+    refundedAmount: 0,
   },
 } as const;
 

@@ -1,10 +1,19 @@
 import secrets
 from datetime import timedelta
 
+import sqlalchemy as sa
+from flask import Blueprint, Response
+
 from dev.customers import SampleCustomer
-from dev.feature import DevFeature, Sample
+from dev.feature import DevFeature, PanelAction, Sample
 from dev.payments import pay_sample_quote, rewind_clock
+from dev.qr_images import draw_qr_codes
 from dev.qris_codes import create_qris_payload, encode_fields
+from dev.routes import call_simulator
+from wafira.auth.sessions import authenticate_customer, get_customer_id
+from wafira.database import JsonObject, db
+from wafira.errors import NotFoundError
+from wafira.ledger.models import Transaction
 from wafira.qr.schemas import QrQuoteRequest
 from wafira.qr.service import quote_qr_payment
 
@@ -14,6 +23,36 @@ PAST_PURCHASES = [
     (timedelta(days=2, hours=3), "Swalayan Sejahtera", "Depok", 312_400),
     (timedelta(hours=20), "Kedai Ranum", "Sukabumi", 25_000),
 ]
+
+blueprint = Blueprint("dev_qr", __name__)
+
+
+@blueprint.post("/qr/refunds")
+def refund_last_payment() -> JsonObject:
+    authenticate_customer()
+    payment = db.session.scalars(
+        sa.select(Transaction)
+        .where(
+            Transaction.customer_id == get_customer_id(),
+            Transaction.details["kind"].astext == "qr_payment",
+        )
+        .order_by(Transaction.created_at.desc())
+    ).first()
+    if payment is None:
+        raise NotFoundError("Customer has no QR payment to refund")
+    reply: JsonObject = call_simulator(
+        "POST", "/qris/refunds", {"reference": payment.reference, "amount": payment.amount}
+    )
+    return reply
+
+
+@blueprint.get("/qr/images/<int:code_count>")
+def get_sample_image(code_count: int) -> Response:
+    payloads = [
+        create_qris_payload(amount=25_000, bill_number=secrets.token_hex(4))
+        for _ in range(code_count)
+    ]
+    return Response(draw_qr_codes(*payloads), mimetype="image/png")
 
 
 def list_samples() -> list[Sample]:
@@ -50,4 +89,9 @@ def seed_history(customer: SampleCustomer) -> None:
             pay_sample_quote(customer, quote_qr_payment(customer.customer_id, request))
 
 
-DEV_FEATURE = DevFeature(seed_history=seed_history, list_samples=list_samples)
+DEV_FEATURE = DevFeature(
+    seed_history=seed_history,
+    blueprint=blueprint,
+    list_samples=list_samples,
+    actions=[PanelAction("Refund the last QR payment", "/dev/qr/refunds")],
+)

@@ -65,6 +65,10 @@ class Account(Base):
 AccountId = Annotated[UUID, mapped_column(sa.ForeignKey(Account.id))]
 
 
+# What History searches. A query must repeat this expression exactly to use its index.
+TRANSACTION_SEARCH_TEXT = "(' ' || counterparty || ' ' || coalesce(meta ->> 'note', ''))"
+
+
 class Transaction(Base):
     """One movement on one customer account. A payment is a transaction that has a quote."""
 
@@ -73,7 +77,16 @@ class Transaction(Base):
         sa.CheckConstraint("amount >= 0 AND fee >= 0", name="amounts_not_negative"),
         sa.UniqueConstraint("customer_id", "idempotency_key"),
         sa.Index(None, "customer_id", "created_at", "id"),
+        sa.Index(None, "customer_id", "type", "created_at", "id"),
         sa.Index(None, "account_id", "created_at", "id"),
+        sa.Index(
+            "ix_transactions_search",
+            "customer_id",
+            sa.text(f"{TRANSACTION_SEARCH_TEXT} gin_trgm_ops"),
+            postgresql_using="gin",
+            # Every search reads the whole pending list; this is the smallest size, in kB.
+            postgresql_with={"gin_pending_list_limit": 64},
+        ),
         sa.Index(None, "next_check_at", postgresql_where=sa.text("status = 'pending'")),
     )
 

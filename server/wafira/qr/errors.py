@@ -20,3 +20,11 @@ class UnsupportedQrCodeError(ApiError):
     def __init__(self, reason: UnsupportedReason, message: str) -> None:
         super().__init__(message, reason=reason)
         self.reason = reason
+
+
+class NoCodeInImageError(ApiError):
+    code = "QR_IMAGE_HAS_NO_CODE"
+
+
+class SeveralCodesInImageError(ApiError):
+    code = "QR_IMAGE_HAS_SEVERAL_CODES"

@@ -1,8 +1,17 @@
 from wafira.api.router import Router
 from wafira.auth.sessions import authenticate_customer, get_customer_id
+from wafira.database import db
 from wafira.payments.schemas import QuoteResponse
-from wafira.qr.schemas import QrDecodeRequest, QrMerchant, QrQuoteRequest
+from wafira.qr.images import IMAGE_LIMIT, read_code_from_image
+from wafira.qr.schemas import (
+    QrDecodeRequest,
+    QrImageContent,
+    QrImageForm,
+    QrMerchant,
+    QrQuoteRequest,
+)
 from wafira.qr.service import look_up_merchant, quote_qr_payment
+from wafira.rate_limits import enforce_rate_limit
 
 router = Router("qr", authenticate_customer)
 
@@ -11,6 +20,14 @@ router = Router("qr", authenticate_customer)
 def decode_qr_code(body: QrDecodeRequest) -> QrMerchant:
     """Decode a merchant's QRIS code and confirm it with the acquirer."""
     return look_up_merchant(body.payload)
+
+
+@router.post("/qr/images")
+def read_qr_image(form: QrImageForm) -> QrImageContent:
+    """Return the text of the QR code in a JPEG, PNG or WebP image, which is not stored."""
+    enforce_rate_limit(IMAGE_LIMIT, get_customer_id())
+    db.session.commit()
+    return QrImageContent(payload=read_code_from_image(form.file.read()))
 
 
 @router.post("/qr/quotes")

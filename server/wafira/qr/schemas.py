@@ -1,8 +1,10 @@
 from typing import Literal
 
-from pydantic import Field
+from flask_openapi3 import FileStorage  # type: ignore[attr-defined]
+from pydantic import Field, field_validator
 
 from wafira.api.schemas import ApiModel, NonNegativeRupiah, RequestModel, Rupiah
+from wafira.documents.schemas import DocumentForm
 from wafira.ledger.details import TransactionDetails
 from wafira.qr.decoder import TipMode
 
@@ -14,6 +16,19 @@ class QrDecodeRequest(RequestModel):
 class QrQuoteRequest(QrDecodeRequest):
     amount: Rupiah | None = Field(default=None, description="Required when the code has none")
     tip: NonNegativeRupiah | None = Field(default=None, description="Only for tip mode `prompt`")
+
+
+class QrImageForm(RequestModel):
+    file: FileStorage
+
+    @field_validator("file")
+    @classmethod
+    def require_file_part(cls, value: object) -> object:
+        return DocumentForm.require_file_part(value)
+
+
+class QrImageContent(ApiModel):
+    payload: str
 
 
 class QrMerchant(ApiModel):
@@ -40,3 +55,12 @@ class QrPaymentDetails(TransactionDetails):
     price: int
     tip: int
     merchant_fee: int
+    refunded_amount: int = 0
+
+
+class QrRefundDetails(TransactionDetails):
+    """The transaction's `related_transaction_id` is the refunded payment."""
+
+    kind: Literal["qr_refund"] = "qr_refund"
+    payment_reference: str
+    payment_amount: int

@@ -1,13 +1,11 @@
 from uuid import UUID
 
-import sqlalchemy as sa
-
-from wafira.api.paging import PageQuery, fetch_page
+from wafira.api.paging import fetch_page
 from wafira.api.router import Router
 from wafira.api.schemas import ApiModel
 from wafira.auth.sessions import authenticate_customer, get_customer_id
-from wafira.ledger.models import Transaction
 from wafira.ledger.schemas import TransactionResponse
+from wafira.transactions.filters import TransactionQuery, select_transactions
 
 router = Router("transactions", authenticate_customer)
 
@@ -18,7 +16,7 @@ class TransactionPage(ApiModel):
 
 
 @router.get("/transactions")
-def list_transactions(query: PageQuery) -> TransactionPage:
-    """List the customer's transactions, newest first."""
-    statement = sa.select(Transaction).where(Transaction.customer_id == get_customer_id())
+def list_transactions(query: TransactionQuery) -> TransactionPage:
+    """List the customer's transactions that match every filter, newest first."""
+    statement = select_transactions(get_customer_id(), query)
     return TransactionPage.model_validate(fetch_page(statement, query))

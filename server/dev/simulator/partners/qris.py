@@ -1,20 +1,25 @@
 """The QRIS acquirer. It knows every valid code; a bill number (62.01) selects a refusal."""
 
-from flask import request
+import secrets
+
+from flask import Blueprint, request
 
 from dev.simulator.snap import (
     SnapReply,
     answer_status_query,
+    call_bank,
     create_reply,
     create_snap_blueprint,
     get_accepted_payments,
     receive_payment,
 )
+from wafira.database import JsonObject
 from wafira.partners.snap import to_snap_money
 from wafira.qr.decoder import decode_qris, parse_root_fields, parse_template
 
 blueprint = create_snap_blueprint("qris")
-BLUEPRINTS = [blueprint]
+control = Blueprint("qris_control", __name__, url_prefix="/control/qris")
+BLUEPRINTS = [blueprint, control]
 
 REFUSALS_BY_BILL_NUMBER = {
     "EXPIRED": ("403", "00"),
@@ -69,3 +74,19 @@ def receive_qr_payment() -> SnapReply:
 @blueprint.post("/qr/qr-mpm-query")
 def query_qr_payment() -> SnapReply:
     return answer_status_query("51")
+
+
+def create_refund_request(payment_reference: str, amount: int) -> JsonObject:
+    return {
+        "originalPartnerReferenceNo": payment_reference,
+        "partnerRefundNo": secrets.token_hex(8),
+        "refundAmount": to_snap_money(amount),
+    }
+
+
+@control.post("/refunds")
+def send_refund() -> JsonObject:
+    body = request.get_json()
+    return call_bank(
+        "qris", "/qr/qr-mpm-refund", create_refund_request(body["reference"], body["amount"])
+    )
