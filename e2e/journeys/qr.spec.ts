@@ -67,3 +67,31 @@ test('an app killed mid-payment resumes at Processing and pays once', async ({
   expect((await resentRequest).headers()['idempotency-key']).toBe(lostKey);
   expect(await bank.getBalance(customer)).toBe(75_000);
 });
+
+test('a saved image is paid without the camera, once it shows one code', async ({
+  page,
+  phone,
+  bank,
+}) => {
+  const chooseImage = async (codeCount: number) => {
+    const buffer = await (await page.request.get(`/api/dev/qr/images/${codeCount}`)).body();
+    const chooser = page.waitForEvent('filechooser');
+    await phone.tap('Pay from an image');
+    await (await chooser).setFiles({ name: 'screenshot.png', mimeType: 'image/png', buffer });
+  };
+  const customer = await bank.createCustomer({ balance: 100_000 });
+  await phone.launch(customer);
+  await phone.setDevice({
+    permissions: { camera: 'blocked', location: 'granted', notifications: 'granted' },
+  });
+  await phone.tap('QR Pay');
+
+  await chooseImage(2);
+  await phone.expectText('This image has more than one code');
+  await phone.capture('qr/several-codes');
+  await phone.tap('Scan again');
+  await chooseImage(1);
+  await phone.confirmPayment(customer, 'Pay Rp25.000');
+
+  expect(await bank.getBalance(customer)).toBe(75_000);
+});

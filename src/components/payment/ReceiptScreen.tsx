@@ -5,7 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { useFeatures } from '../../hooks/useFeatures';
 import type { RootScreenProps } from '../../navigation/types';
 import { useDevice } from '../../services/device';
-import { Button, ErrorNotice, QueryView, Row, Screen, Skeleton } from '../common';
+import {
+  Button,
+  ErrorNotice,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+  showToast,
+  Skeleton,
+} from '../common';
 import { ReceiptCard } from './components/ReceiptCard';
 import { useTransaction } from './hooks/useTransaction';
 
@@ -15,16 +24,28 @@ export function ReceiptScreen({ navigation, route }: RootScreenProps<'Receipt'>)
   const features = useFeatures();
   const query = useTransaction(route.params.transactionId);
   const receiptView = useRef<View>(null);
+  const fileName = `Wafira-${query.data?.reference}`;
   const share = useMutation({
-    mutationFn: async () =>
-      receiptView.current &&
-      sharing.shareView(receiptView.current, `Wafira-${query.data?.reference}`),
+    mutationFn: async () => receiptView.current && sharing.shareView(receiptView.current, fileName),
+  });
+  const save = useMutation({
+    mutationFn: async () => receiptView.current && sharing.saveView(receiptView.current, fileName),
+    onSuccess: (isSaved) => isSaved && showToast(t('history.receiptSaved')),
   });
 
   return (
     <Screen
       title={t('payment.receipt.title')}
       kind="close"
+      headerAction={
+        query.data && (
+          <IconButton
+            icon="tray-arrow-down"
+            label={t('history.saveReceipt')}
+            onPress={save.mutate}
+          />
+        )
+      }
       footer={
         <Row>
           <Button
@@ -46,7 +67,7 @@ export function ReceiptScreen({ navigation, route }: RootScreenProps<'Receipt'>)
             <View ref={receiptView} collapsable={false}>
               <ReceiptCard transaction={transaction} />
             </View>
-            <ErrorNotice error={share.error} />
+            <ErrorNotice error={share.error ?? save.error} />
             {features.map(
               ({ ReceiptAction }, index) =>
                 ReceiptAction && <ReceiptAction key={index} transaction={transaction} />

@@ -26,7 +26,7 @@ export function QrScannerScreen() {
   const { t } = useTranslation();
   const { QrScanner } = useDevice();
   const permission = usePermission('camera', { isRequestedOnMount: true });
-  const { handleScan, resumeScanning, flow, isChecking, error } = useQrScan();
+  const { handleScan, chooseImage, resumeScanning, flow, isChecking, error } = useQrScan();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [cameraError, setCameraError] = useState<Error | null>(null);
   const isFocused = useIsFocused();
@@ -61,6 +61,17 @@ export function QrScannerScreen() {
           layout="fill"
           backdrop={hasCamera && camera}
           headerAction={hasCamera && torchButton}
+          footer={
+            <Button
+              variant="secondary"
+              icon="image-outline"
+              label={t('qr.chooseImage')}
+              needsConnection
+              isLoading={isChecking && !hasCamera}
+              isDisabled={isChecking}
+              onPress={chooseImage}
+            />
+          }
         >
           <CameraGate permission={permission} reason={t('qr.cameraReason')}>
             <Column isFlexible align="center" justify="center" gap="xl" style={styles.content}>

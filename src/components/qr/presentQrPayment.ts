@@ -14,7 +14,7 @@ function getMerchantFeeLabel({ feePercentage }: Merchant, t: TFunction): string 
 }
 
 export const presentQrPayment: Presenter<'qr_payment'> = (
-  { merchant, price, tip, merchantFee, payload },
+  { merchant, price, tip, merchantFee, payload, refundedAmount },
   t
 ) => ({
   icon: 'storefront-outline',
@@ -27,6 +27,10 @@ export const presentQrPayment: Presenter<'qr_payment'> = (
     { label: getMerchantFeeLabel(merchant, t), amount: merchantFee },
   ].flatMap(({ label, amount }) => (amount ? { label, value: formatRupiah(amount) } : [])),
   receiptRows: [
+    {
+      label: t('qr.refund.refundedAmount'),
+      value: refundedAmount ? formatRupiah(refundedAmount) : null,
+    },
     { label: t('qr.city'), value: merchant.merchantCity },
     { label: 'NMID', value: merchant.nmid },
     { label: t('qr.merchantPan'), value: merchant.merchantPan },
@@ -34,4 +38,17 @@ export const presentQrPayment: Presenter<'qr_payment'> = (
     { label: t('qr.acquirer'), value: merchant.acquirerName },
   ].flatMap(({ label, value }) => (value ? { label, value } : [])),
   repeatLink: merchant.isDynamic ? undefined : { screen: 'QrAmount', params: { payload } },
+});
+
+export const presentQrRefund: Presenter<'qr_refund'> = (
+  { paymentReference, paymentAmount },
+  t
+) => ({
+  icon: 'cash-refund',
+  tone: 'success',
+  label: t('qr.refund.label'),
+  rows: [
+    { label: t('qr.refund.paymentAmount'), value: formatRupiah(paymentAmount) },
+    { label: t('qr.refund.paymentReference'), value: paymentReference },
+  ],
 });

@@ -20,6 +20,7 @@ import {
   Text,
   useCopyText,
 } from '../common';
+import { TextBadge } from './components/TextBadge';
 
 export function AddMoneyScreen() {
   const { t } = useTranslation();
@@ -96,17 +97,17 @@ export function AddMoneyScreen() {
       <Column>
         <SectionHeader title={t('transfer.addMoney.stepsTitle')} />
         <ListRow
-          icon="numeric-1"
+          leading={<TextBadge text="1" />}
           title={t('transfer.addMoney.openBank')}
           subtitle={t('transfer.addMoney.openBankHint')}
         />
         <ListRow
-          icon="numeric-2"
+          leading={<TextBadge text="2" />}
           title={t('transfer.addMoney.enterAccount', { bankName })}
           subtitle={t('transfer.addMoney.enterAccountHint')}
         />
         <ListRow
-          icon="numeric-3"
+          leading={<TextBadge text="3" />}
           title={t('transfer.addMoney.arrives')}
           subtitle={t('transfer.addMoney.arrivesHint')}
         />

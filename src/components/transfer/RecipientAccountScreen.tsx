@@ -71,7 +71,7 @@ export function RecipientAccountScreen({ navigation, route }: RootScreenProps<'R
         control={control}
         name="accountNumber"
         label={t('transfer.accountNumber')}
-        hint={t('transfer.accountNumberHint')}
+        hint={isSaving ? undefined : t('transfer.accountNumberHint')}
         inputMode="numeric"
         autoFocus
         onSubmitEditing={() => handleContinue()}

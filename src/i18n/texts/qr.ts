@@ -29,6 +29,14 @@ export const qr = {
   merchantPan: { en: 'Merchant PAN', id: 'PAN merchant' },
   terminal: { en: 'Terminal', id: 'Terminal' },
   acquirer: { en: 'Acquirer', id: 'Acquirer' },
+  chooseImage: { en: 'Pay from an image', id: 'Bayar dari gambar' },
+  refund: {
+    label: { en: 'Merchant refund', id: 'Pengembalian dana' },
+    refundedAmount: { en: 'Refunded by merchant', id: 'Dikembalikan merchant' },
+    paymentAmount: { en: 'Original payment', id: 'Pembayaran awal' },
+    paymentReference: { en: 'Its reference', id: 'Referensi awal' },
+    openPayment: { en: 'See the original payment', id: 'Lihat pembayaran awal' },
+  },
   reasons: {
     damaged: {
       en: 'The code is damaged or incomplete. Ask the merchant for another.',
@@ -61,6 +69,14 @@ export const qr = {
     },
   },
   errors: {
+    QR_IMAGE_HAS_NO_CODE: {
+      en: 'We found no QR code in this image. Choose a sharp one that shows the whole code.',
+      id: 'Tidak ada kode QR di gambar ini. Pilih gambar yang tajam dan memuat seluruh kode.',
+    },
+    QR_IMAGE_HAS_SEVERAL_CODES: {
+      en: 'This image has more than one code. Crop it to the one you want to pay.',
+      id: 'Gambar ini memuat lebih dari satu kode. Potong hingga tersisa kode yang ingin dibayar.',
+    },
     QR_CODE_UNSUPPORTED: { en: 'Code not supported', id: 'Kode tidak didukung' },
   },
 };

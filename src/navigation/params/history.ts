@@ -1,3 +1,4 @@
 export type HistoryParamList = {
-  History: undefined;
+  History: { accountId?: string } | undefined;
+  Statements: { accountId?: string } | undefined;
 };

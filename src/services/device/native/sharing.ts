@@ -1,7 +1,16 @@
+import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
+import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from '../sharing';
+
+/** Returns the file's URI. The cache is the only app directory that Android lets Share expose. */
+async function writeCacheFile(fileName: string, base64Content: string): Promise<string> {
+  const path = `${CachesDirectoryPath}/${fileName}`;
+  await writeFile(path, base64Content, 'base64');
+  return encodeURI(`file://${path}`);
+}
 
 export const sharing: Sharing = {
   copyText: (text) => Clipboard.setString(text),
@@ -18,5 +27,32 @@ export const sharing: Sharing = {
       useInternalStorage: true,
       failOnCancel: false,
     });
+  },
+  async saveView(view, baseName) {
+    const fileName = `${baseName}.png`;
+    const uri = await writeCacheFile(
+      fileName,
+      await captureRef(view, { format: 'png', result: 'base64' })
+    );
+    try {
+      const [{ error }] = await saveDocuments({
+        sourceUris: [uri],
+        fileName,
+        mimeType: 'image/png',
+      });
+      if (error) {
+        throw new Error(`Could not save ${fileName}: ${error}`);
+      }
+      return true;
+    } catch (error) {
+      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+        return false;
+      }
+      throw error;
+    }
+  },
+  async sharePdf(base64Content, fileName) {
+    const url = await writeCacheFile(fileName, base64Content);
+    await Share.open({ url, type: 'application/pdf', failOnCancel: false });
   },
 };
