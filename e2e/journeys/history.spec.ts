@@ -20,7 +20,7 @@ test('a transfer is found in History, saved as an image and paid again', async (
   await phone.capture('history/no-match');
   await phone.tap('Clear filters');
   await phone.expectText('Opening balance');
-  await phone.fill('Search name, note or reference', 'santoso');
+  await phone.fill('Search name or note', 'santoso');
   await expect(phone.findText('Opening balance')).toBeHidden();
   await phone.tap('−Rp22.500');
   await phone.tap('Save as image');

@@ -13,7 +13,7 @@ test('a new recipient at another bank is checked, saved and paid with the fee', 
   await phone.tap('New recipient');
   await phone.expectText('Instant and free');
   await phone.capture('transfer/banks');
-  await phone.fill('Search bank name or code', 'central asia');
+  await phone.fill('Search banks', 'central asia');
   await phone.tap('BCA');
   await phone.fill('Account number', '5270310404');
   await phone.tap('Check account');

@@ -10,7 +10,7 @@ test('recipients, History and statements of a customer with a past', async ({ ph
   await phone.tap('Transfer');
   await phone.expectText('Kontrakan');
   await phone.capture('transfer/recipients');
-  await phone.fill('Search name or account number', 'zzz');
+  await phone.fill('Search name or number', 'zzz');
   await phone.capture('transfer/no-match');
   await phone.tap('Back');
 
@@ -24,7 +24,7 @@ test('recipients, History and statements of a customer with a past', async ({ ph
   await phone.fill('From', '01/01/2020');
   await phone.capture('history/date-range');
   await phone.tap('Show transactions');
-  await phone.fill('Search name, note or reference', 'belanja');
+  await phone.fill('Search name or note', 'belanja');
   await phone.expectText('Sri Wahyuni');
   await phone.capture('history/filtered');
   await phone.tap('Statements');

@@ -109,5 +109,6 @@ export function QrScannerScreen() {
 
 const styles = StyleSheet.create({
   shade: { backgroundColor: applyOpacity(palettes.dark.scrim, 0.35) },
-  content: { padding: spacing.gutter },
+  // The top padding offsets the footer, which keeps the frame over the camera's centre.
+  content: { padding: spacing.gutter, paddingTop: 100 },
 });

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAccounts } from '../../hooks/useAccounts';
 import { useProfile } from '../../hooks/useProfile';
 import { useDevice } from '../../services/device';
@@ -81,7 +82,13 @@ export function AddMoneyScreen() {
             <Text variant="caption" color="onHeroMuted">
               {t('transfer.accountNumber')}
             </Text>
-            <Text variant="amount" selectable numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="amount"
+              selectable
+              numberOfLines={1}
+              adjustsFontSizeToFit
+              style={styles.number}
+            >
               {formatAccountNumber(account.number)}
             </Text>
             <Text variant="rowTitle" color="onHeroMuted">
@@ -115,3 +122,5 @@ export function AddMoneyScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ number: { fontSize: 30 } });

@@ -1,6 +1,6 @@
 export const history = {
   title: { en: 'History', id: 'Riwayat' },
-  search: { en: 'Search name, note or reference', id: 'Cari nama, catatan, referensi' },
+  search: { en: 'Search name or note', id: 'Cari nama atau catatan' },
   filters: {
     period: { en: 'Period', id: 'Periode' },
     type: { en: 'Type', id: 'Jenis' },

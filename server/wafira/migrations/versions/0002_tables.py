@@ -16,6 +16,7 @@ APPEND_ONLY_TABLES = [
     "incoming_transfers",
     "ledger_entries",
     "pawn_entries",
+    "qr_refunds",
 ]
 
 
@@ -1390,11 +1391,30 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(
+        op.f("ix_transactions_customer_id_type_created_at_id"),
+        "transactions",
+        ["customer_id", "type", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
         op.f("ix_transactions_next_check_at"),
         "transactions",
         ["next_check_at"],
         unique=False,
         postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.create_index(
+        "ix_transactions_search",
+        "transactions",
+        [
+            "customer_id",
+            sa.literal_column(
+                "(' ' || counterparty || ' ' || coalesce(meta ->> 'note', '')) gin_trgm_ops"
+            ),
+        ],
+        unique=False,
+        postgresql_using="gin",
+        postgresql_with={"gin_pending_list_limit": 64},
     )
     op.create_table(
         "bill_payments",
@@ -1861,6 +1881,29 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_pending_bills_transaction_id"), "pending_bills", ["transaction_id"], unique=False
+    )
+    op.create_table(
+        "qr_refunds",
+        sa.Column("payment_id", sa.Uuid(), nullable=False),
+        sa.Column("partner_reference", sa.Text(), nullable=False),
+        sa.Column("transaction_id", sa.Uuid(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["payment_id"],
+            ["transactions.id"],
+            name=op.f("fk_qr_refunds_payment_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"],
+            ["transactions.id"],
+            name=op.f("fk_qr_refunds_transaction_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("payment_id", "partner_reference", name=op.f("pk_qr_refunds")),
+        info={"append_only": True},
     )
     op.create_table(
         "support_cases",
