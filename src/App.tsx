@@ -1,34 +1,50 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useMemo } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { AppLock } from './components/access';
 import { ErrorBoundary, ToastHost } from './components/common';
 import { useAppServices } from './hooks/useAppServices';
 import { FeaturesContext } from './hooks/useFeatures';
 import { FEATURES } from './navigation/features';
-import { RootNavigator } from './navigation/RootNavigator';
+import { LockNavigator, RootNavigator } from './navigation/RootNavigator';
 import { persistOptions, queryClient } from './services/api';
 import { DeviceContext, useDevice, type DeviceAdapters } from './services/device';
 import { createNavigationTheme, createPaperTheme, useTheme } from './theme';
 
-function AppContent() {
+/** A navigation state with its own sheets. The app lock has one apart from the app's. */
+function NavigationRoot({ children }: { children: ReactNode }) {
   const { colors, isDark } = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(colors, isDark), [colors, isDark]);
+  return (
+    <NavigationContainer theme={navigationTheme}>
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+    </NavigationContainer>
+  );
+}
+
+function AppContent() {
   const isReady = useAppServices(useDevice());
   if (!isReady) {
     return null;
   }
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
-      <NavigationContainer theme={navigationTheme}>
-        <BottomSheetModalProvider>
+      <AppLock
+        lockedContent={
+          <NavigationRoot>
+            <LockNavigator />
+          </NavigationRoot>
+        }
+      >
+        <NavigationRoot>
           <RootNavigator />
-        </BottomSheetModalProvider>
-      </NavigationContainer>
+        </NavigationRoot>
+      </AppLock>
       <ToastHost />
     </PersistQueryClientProvider>
   );

@@ -3,6 +3,7 @@ import iconFontUrl from '@react-native-vector-icons/material-design-icons/fonts/
 import { createRoot } from 'react-dom/client';
 import { App } from '../../src/App';
 import { createFakeDeviceAdapters } from '../devices';
+import { useFakeDeviceLock, type FakeLockMode } from '../devices/deviceLock';
 import { useFakeDevice } from '../devices/fakeDevice';
 import { previewControls } from './controls';
 
@@ -22,9 +23,10 @@ async function loadFonts(): Promise<void> {
 }
 
 window.wafiraPreview = previewControls;
-// Query parameters set the fake phone's state at launch: `?offline&locale=en-US`.
+// Query parameters set the fake phone's state at launch: `?offline&lock=absent&locale=en-US`.
 const parameters = new URLSearchParams(location.search);
 useFakeDevice.setState({ isOnline: !parameters.has('offline') });
+useFakeDeviceLock.setState({ mode: (parameters.get('lock') ?? 'accepts') as FakeLockMode });
 
 const deviceAdapters = createFakeDeviceAdapters({
   apiUrl: `${location.origin}/api`,

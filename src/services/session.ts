@@ -15,6 +15,8 @@ interface SessionState {
   session: Session | null;
   /** Why the last session ended, for the explanation on Welcome. */
   endReason: SessionEndReason | null;
+  /** Whether the app lock covers the screens. */
+  isLocked: boolean;
   /** A random secret by which the server knows this device across sign-outs. */
   deviceId: string;
 }
@@ -22,6 +24,7 @@ interface SessionState {
 export const useSession = create<SessionState>(() => ({
   session: null,
   endReason: null,
+  isLocked: false,
   deviceId: '',
 }));
 
@@ -38,7 +41,12 @@ export async function restoreSession(storage: SecureStorage): Promise<void> {
     await storage.setItem('deviceId', deviceId);
   }
   const session = storedSession ? (JSON.parse(storedSession) as Session) : null;
-  useSession.setState({ session, deviceId, endReason: null });
+  useSession.setState({
+    session,
+    deviceId,
+    endReason: null,
+    isLocked: session?.scope === 'banking',
+  });
 }
 
 async function clearCustomerData(): Promise<void> {
@@ -49,13 +57,21 @@ async function clearCustomerData(): Promise<void> {
 export async function startSession(session: Session): Promise<void> {
   await clearCustomerData();
   await secureStorage.setItem('session', JSON.stringify(session));
-  useSession.setState({ session, endReason: null });
+  useSession.setState({ session, endReason: null, isLocked: false });
 }
 
 export async function endSession(endReason: SessionEndReason): Promise<void> {
   if (!useSession.getState().session) {
     return;
   }
-  useSession.setState({ session: null, endReason });
+  useSession.setState({ session: null, endReason, isLocked: false });
   await Promise.all([secureStorage.removeItem('session'), clearCustomerData()]);
+}
+
+export function lockApp(): void {
+  useSession.setState(({ session }) => ({ isLocked: session?.scope === 'banking' }));
+}
+
+export function unlockApp(): void {
+  useSession.setState({ isLocked: false });
 }

@@ -2,6 +2,11 @@ import { useQuery } from '@tanstack/react-query';
 import type { FakeDeviceState } from '../../devices/fakeDevice';
 import { getPhone } from './devApi';
 
+function showAppLock(): void {
+  getPhone()?.deviceLock.setState({ mode: 'absent' });
+  getPhone()?.session.setState(({ session }) => ({ isLocked: session?.scope === 'banking' }));
+}
+
 export function DeviceSection() {
   const { data: device, refetch } = useQuery({
     queryKey: ['device'],
@@ -44,6 +49,7 @@ export function DeviceSection() {
         </label>
       ))}
       <button onClick={() => window.frames[0]?.location.reload()}>Restart the app</button>
+      <button onClick={showAppLock}>Lock the app</button>
       {device.events.slice(-3).map((event, index) => (
         <p key={index}>{event}</p>
       ))}

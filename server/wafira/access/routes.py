@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 from wafira.access import credentials, pin_resets, recoveries
 from wafira.access.schemas import (
     ContactChangeRequest,
@@ -9,6 +11,7 @@ from wafira.access.schemas import (
     RecoveryIdentityRequest,
     RecoveryStartRequest,
     RecoverySubmissionRequest,
+    SecurityCapResponse,
 )
 from wafira.api.router import Router, allow_anyone
 from wafira.auth.schemas import (
@@ -22,6 +25,7 @@ from wafira.auth.sessions import authenticate_customer, get_customer_id
 from wafira.customers.locking import lock_customer
 from wafira.customers.pin import verify_pin
 from wafira.documents.evidence import EvidenceProgress
+from wafira.payments.limits import SECURITY_CAP, SECURITY_CAP_DURATION
 
 public_router = Router("access", allow_anyone)
 router = Router("credentials", authenticate_customer)
@@ -55,6 +59,14 @@ def start_contact_change(body: ContactChangeRequest) -> VerificationResponse:
 def complete_contact_change(body: VerificationRequest) -> None:
     """Put the verified contact on file."""
     credentials.complete_contact_change(get_customer_id(), body.verification_token)
+
+
+@public_router.get("/security-cap")
+def get_security_cap() -> SecurityCapResponse:
+    """Return the cap that follows a PIN reset or a change of contact."""
+    return SecurityCapResponse(
+        amount=SECURITY_CAP, hour_count=SECURITY_CAP_DURATION // timedelta(hours=1)
+    )
 
 
 @public_router.post("/pin-resets")

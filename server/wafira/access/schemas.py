@@ -4,6 +4,7 @@ from pydantic import Field, model_validator
 
 from wafira.api.schemas import (
     AccountNumber,
+    ApiModel,
     CalendarDate,
     EmailAddress,
     PhoneNumber,
@@ -14,6 +15,11 @@ from wafira.auth.schemas import SignInRequest, VerificationRequest
 from wafira.customers.national_id import NationalId
 from wafira.documents.evidence import Pose
 from wafira.documents.schemas import FileForm
+
+
+class SecurityCapResponse(ApiModel):
+    amount: int
+    hour_count: int
 
 
 class PinCheckRequest(RequestModel):

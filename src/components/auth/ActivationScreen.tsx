@@ -36,7 +36,7 @@ export function ActivationScreen() {
     return (
       <SessionSteps
         title={title}
-        isActivation
+        origin="activation"
         verification={verification}
         onChange={setVerification}
       />

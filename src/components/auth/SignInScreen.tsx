@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { api } from '../../services/api';
 import { createPhoneField } from '../../utils/formFields';
 import { Button, ErrorNotice, FormTextField, Introduction, Screen } from '../common';
+import { LostContactLink } from './components/LostContactLink';
 import { SessionSteps } from './components/SessionSteps';
 import type { Verification } from './components/types';
 import { useDeviceIdentity } from './hooks/useDeviceIdentity';
@@ -27,7 +28,14 @@ export function SignInScreen() {
 
   const title = t('auth.signIn.title');
   if (verification) {
-    return <SessionSteps title={title} verification={verification} onChange={setVerification} />;
+    return (
+      <SessionSteps
+        origin="signIn"
+        title={title}
+        verification={verification}
+        onChange={setVerification}
+      />
+    );
   }
   return (
     <Screen
@@ -54,6 +62,7 @@ export function SignInScreen() {
         onSubmitEditing={() => handleSend()}
       />
       <ErrorNotice error={start.error} />
+      <LostContactLink />
     </Screen>
   );
 }

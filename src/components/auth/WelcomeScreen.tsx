@@ -2,7 +2,6 @@ import { useIsFocused } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, StyleSheet } from 'react-native';
 import { useOpenLink } from '../../hooks/useAppNavigation';
-import { useFeatures } from '../../hooks/useFeatures';
 import { getLanguage } from '../../i18n';
 import type { RootScreenProps } from '../../navigation/types';
 import { usePreferences } from '../../services/preferences';
@@ -20,19 +19,25 @@ import {
   StarBackdrop,
   Text,
 } from '../common';
+import { usePublicLink } from './hooks/usePublicLink';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   const openLink = useOpenLink();
   const isFocused = useIsFocused();
   const endReason = useSession((state) => state.endReason);
-  const publicLink = useFeatures().find((feature) => feature.welcomeLink)?.welcomeLink;
+  const publicLink = usePublicLink();
   const toggleLanguage = () =>
     usePreferences.setState({ language: getLanguage() === 'id' ? 'en' : 'id' });
 
   const footer = (
     <>
-      <Button label={t('auth.activate')} onPress={() => navigation.navigate('Activation')} />
+      <Button label={t('onboarding.title')} onPress={() => navigation.navigate('OpenAccount')} />
+      <Button
+        variant="secondary"
+        label={t('auth.activate')}
+        onPress={() => navigation.navigate('Activation')}
+      />
       <Row justify={publicLink ? 'space-between' : 'center'} style={styles.links}>
         <Button
           variant="link"
@@ -82,23 +87,24 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
               {t('auth.welcome.tagline')}
             </Text>
           </Column>
-          <Column>
-            <ListRow
-              icon="card-account-details-outline"
-              title={t('auth.welcome.noBranch')}
-              subtitle={t('auth.welcome.noBranchText')}
-            />
-            <ListRow
-              icon="scale-balance"
-              tone="gold"
-              title={t('auth.welcome.clearContract')}
-              subtitle={t('auth.welcome.clearContractText')}
-            />
-          </Column>
+          {endReason && endReason !== 'signed_out' ? (
+            <Notice tone="warning" text={t(`auth.sessionEnded.${endReason}`)} />
+          ) : (
+            <Column>
+              <ListRow
+                icon="card-account-details-outline"
+                title={t('auth.welcome.noBranch')}
+                subtitle={t('auth.welcome.noBranchText')}
+              />
+              <ListRow
+                icon="scale-balance"
+                tone="gold"
+                title={t('auth.welcome.clearContract')}
+                subtitle={t('auth.welcome.clearContractText')}
+              />
+            </Column>
+          )}
         </Column>
-        {endReason && endReason !== 'signed_out' && (
-          <Notice tone="warning" text={t(`auth.sessionEnded.${endReason}`)} />
-        )}
       </Screen>
     </DarkSurfaceContext>
   );

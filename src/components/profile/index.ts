@@ -1,5 +1,9 @@
 import type { AppFeature } from '../../types/feature';
+import { LanguageEffect } from './components/LanguageEffect';
+import { LicencesScreen } from './LicencesScreen';
+import { PersonalDataScreen } from './PersonalDataScreen';
 import { ProfileScreen } from './ProfileScreen';
+import { SignedInDeviceScreen } from './SignedInDeviceScreen';
 
 export const profileFeature: AppFeature = {
   tab: {
@@ -8,4 +12,10 @@ export const profileFeature: AppFeature = {
     activeIcon: 'account-circle',
     Screen: ProfileScreen,
   },
+  screens: {
+    PersonalData: PersonalDataScreen,
+    SignedInDevice: SignedInDeviceScreen,
+    Licences: LicencesScreen,
+  },
+  SessionEffect: LanguageEffect,
 };

@@ -59,8 +59,8 @@ export const auth = {
       id: 'Nomor ini belum aktif di aplikasi',
     },
     notActivatedText: {
-      en: 'If you have an account with us, activate it with your account number and card.',
-      id: 'Jika sudah punya rekening, aktifkan dengan nomor rekening dan kartu Anda.',
+      en: 'If you have an account with us, activate it with your account number and card. If not, open one here.',
+      id: 'Jika sudah punya rekening, aktifkan dengan nomor rekening dan kartu Anda. Jika belum, buka rekening di sini.',
     },
   },
   otp: {

@@ -1,1 +1,7 @@
-export type AccessParamList = object;
+export type AccessParamList = {
+  Lock: undefined;
+  ForgotPin: undefined;
+  Recovery: undefined;
+  ChangePin: undefined;
+  ChangeContact: { contact: 'phone' | 'email' };
+};

@@ -1,1 +1,1 @@
-export type OnboardingParamList = object;
+export type OnboardingParamList = { OpenAccount: undefined; Onboarding: undefined };

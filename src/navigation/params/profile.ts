@@ -1,1 +1,5 @@
-export type ProfileParamList = object;
+export type ProfileParamList = {
+  PersonalData: undefined;
+  SignedInDevice: undefined;
+  Licences: undefined;
+};

@@ -1,54 +1,89 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { api } from '../../../services/api';
 import { useDevice } from '../../../services/device';
 import { startSession } from '../../../services/session';
-import { AccountPinPad, NewPinPage, PinPage, Screen, StateMessage } from '../../common';
+import { AccountPinPad, ErrorState, NewPinPage, PinPage, Screen, SkeletonRows } from '../../common';
+import { LostContactLink } from './LostContactLink';
+import { NotActivatedMessage } from './NotActivatedMessage';
 import type { Verification } from './types';
 import { VerificationSteps } from './VerificationSteps';
 
 interface SessionStepsProps {
   title: string;
-  /** Whether the verification began with the account's details, and so may set a first PIN. */
-  isActivation?: boolean;
+  /** Where the verification began. Only an activation may set a first PIN. */
+  origin: 'activation' | 'signIn' | 'openAccount';
   verification: Verification;
   /** Null returns to the first step. */
   onChange: (verification: Verification | null) => void;
+  /** Replaces the count of three steps. */
+  step?: { number: number; count: number };
 }
 
-/** Steps two and three of activation and sign-in: the codes, then the PIN. */
-export function SessionSteps({ title, isActivation, verification, onChange }: SessionStepsProps) {
+/** The codes, then whatever the number's holder needs: the PIN, a first PIN, or the application. */
+export function SessionSteps({ title, origin, verification, onChange, step }: SessionStepsProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const { deviceName } = useDevice().environment;
+  const body = { verificationToken: verification.token, deviceName };
   const isActivated = verification.customerState === 'activated';
   const signIn = useMutation({
-    mutationFn: async (pin: string) => {
-      const body = { verificationToken: verification.token, pin, deviceName };
+    async mutationFn(pin: string) {
       const { accessToken } = await api.post(isActivated ? '/sessions' : '/activations/complete', {
-        body,
+        body: { ...body, pin },
       });
       await startSession({ accessToken, scope: 'banking' });
     },
   });
+  const openApplication = useMutation({
+    async mutationFn() {
+      const { accessToken } = await api.post('/onboarding/sessions', { body });
+      await startSession({ accessToken, scope: 'onboarding' });
+    },
+  });
+
+  const isApplicant = ({ customerState }: Verification) =>
+    customerState === 'applicant' || (customerState === 'unknown' && origin === 'openAccount');
+  const handleChange = (newVerification: Verification) => {
+    onChange(newVerification);
+    if (isApplicant(newVerification)) {
+      openApplication.mutate();
+    }
+  };
 
   const isVerified = verification.step === 'verified';
   const header = {
     title,
     onBack: () => onChange(null),
-    step: { number: isVerified ? 3 : 2, count: 3 },
+    step: step && !isActivated ? step : { number: isVerified ? 3 : 2, count: 3 },
   };
   const padProps = { error: signIn.error, isBusy: signIn.isPending, onComplete: signIn.mutate };
   if (!isVerified) {
-    return <VerificationSteps verification={verification} onChange={onChange} header={header} />;
+    return (
+      <VerificationSteps
+        verification={verification}
+        onChange={handleChange}
+        header={header}
+        extraAction={origin !== 'openAccount' && <LostContactLink />}
+      />
+    );
+  }
+  if (isApplicant(verification)) {
+    return (
+      <Screen {...header}>
+        {openApplication.error ? (
+          <ErrorState error={openApplication.error} onRetry={openApplication.mutate} />
+        ) : (
+          <SkeletonRows />
+        )}
+      </Screen>
+    );
   }
   if (isActivated) {
     return (
       <Screen {...header}>
         <PinPage
           title={t('common.pin.enter')}
-          text={t(isActivation ? 'auth.alreadyActivated' : 'auth.signIn.pinText')}
+          text={t(origin === 'signIn' ? 'auth.signIn.pinText' : 'auth.alreadyActivated')}
         >
           <AccountPinPad {...padProps} />
         </PinPage>
@@ -57,20 +92,7 @@ export function SessionSteps({ title, isActivation, verification, onChange }: Se
   }
   return (
     <Screen {...header}>
-      {isActivation ? (
-        <NewPinPage {...padProps} />
-      ) : (
-        <StateMessage
-          icon="account-question-outline"
-          title={t('auth.signIn.notActivatedTitle')}
-          text={t('auth.signIn.notActivatedText')}
-          action={{
-            label: t('auth.activate'),
-            variant: 'primary',
-            onPress: () => navigation.replace('Activation'),
-          }}
-        />
-      )}
+      {origin === 'activation' ? <NewPinPage {...padProps} /> : <NotActivatedMessage />}
     </Screen>
   );
 }

@@ -1,0 +1,48 @@
+import { useEffect, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSession } from '../../../services/session';
+import { useTheme } from '../../../theme';
+import { useBackgroundLock } from '../hooks/useBackgroundLock';
+import { PrivacyCover } from './PrivacyCover';
+
+/** Covers `children` while locked. They stay mounted, so screens, sheets and typed text survive. */
+export function AppLock({
+  lockedContent,
+  children,
+}: {
+  lockedContent: ReactNode;
+  children: ReactNode;
+}) {
+  const backgroundColor = useTheme().colors.background;
+  const isLocked = useSession((state) => state.isLocked);
+  const isSignedIn = useSession((state) => state.session?.scope === 'banking');
+  const isInBackground = useBackgroundLock();
+
+  useEffect(() => {
+    if (isLocked) {
+      Keyboard.dismiss();
+    }
+  }, [isLocked]);
+
+  return (
+    <>
+      <View
+        collapsable={false}
+        aria-hidden={isLocked}
+        style={[styles.content, isLocked && styles.hidden]}
+      >
+        {children}
+      </View>
+      {isLocked && (
+        <View style={[StyleSheet.absoluteFill, { backgroundColor }]}>{lockedContent}</View>
+      )}
+      {/* Keeps the last screen from showing between the app's return and its lock. */}
+      {isSignedIn && isInBackground && <PrivacyCover />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
+});

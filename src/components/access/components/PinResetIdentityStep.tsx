@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { api, type Schemas } from '../../../services/api';
+import { createDateField, createDigitsField } from '../../../utils/formFields';
+import {
+  Button,
+  ErrorNotice,
+  FormDateField,
+  FormTextField,
+  Introduction,
+  Screen,
+  type ScreenHeaderProps,
+} from '../../common';
+
+interface PinResetIdentityStepProps {
+  header: ScreenHeaderProps;
+  verificationToken: string;
+  onMatch: () => void;
+}
+
+export function PinResetIdentityStep({
+  header,
+  verificationToken,
+  onMatch,
+}: PinResetIdentityStepProps) {
+  const { t } = useTranslation();
+  const { control, handleSubmit } = useForm({
+    defaultValues: { nationalId: '', birthDate: '' },
+    resolver: zodResolver(
+      z.object({ nationalId: createDigitsField(t, 16), birthDate: createDateField(t) })
+    ),
+  });
+  const check = useMutation({
+    mutationFn: (body: Schemas['IdentityRequest']) => api.post('/pin-resets/identity', { body }),
+    onSuccess: onMatch,
+  });
+  const handleContinue = handleSubmit((values) => check.mutate({ ...values, verificationToken }));
+  return (
+    <Screen
+      {...header}
+      footer={
+        <Button
+          label={t('common.continue')}
+          needsConnection
+          isLoading={check.isPending}
+          onPress={handleContinue}
+        />
+      }
+    >
+      <Introduction
+        title={t('access.reset.identityHeading')}
+        text={t('access.reset.identityText')}
+      />
+      <FormTextField
+        control={control}
+        name="nationalId"
+        label={t('onboarding.data.nationalId')}
+        placeholder={t('onboarding.data.nationalIdPlaceholder')}
+        inputMode="numeric"
+      />
+      <FormDateField
+        control={control}
+        name="birthDate"
+        label={t('onboarding.data.birthDate')}
+        onSubmitEditing={() => handleContinue()}
+      />
+      <ErrorNotice error={check.error} />
+    </Screen>
+  );
+}

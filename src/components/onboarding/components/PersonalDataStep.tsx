@@ -1,0 +1,151 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { TFunction } from 'i18next';
+import moment from 'moment';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { getErrorText } from '../../../i18n';
+import { onboarding } from '../../../i18n/texts/onboarding';
+import { api, hasErrorCode, type Schemas } from '../../../services/api';
+import { createDateField, createDigitsField } from '../../../utils/formFields';
+import { cleanPastedText } from '../../../utils/parseInput';
+import {
+  Button,
+  Card,
+  CheckboxRow,
+  ContractDisclosure,
+  ErrorNotice,
+  FieldFrame,
+  FormDateField,
+  FormTextField,
+  Introduction,
+  Screen,
+  Text,
+  type ScreenHeaderProps,
+} from '../../common';
+import { saveStep, type Application } from '../hooks/useApplication';
+import { translateContract } from '../utils/translateContract';
+import { FormChoiceField } from './FormChoiceField';
+
+function createSchema(t: TFunction) {
+  const createChoiceField = <Value extends string>(texts: Record<Value, unknown>) =>
+    z.enum(Object.keys(texts) as Value[], t('onboarding.data.chooseError'));
+  const text = z.string().transform(cleanPastedText);
+  return z.object({
+    fullName: text.pipe(z.string().regex(/\p{L}/u, t('onboarding.data.fullNameError'))),
+    nationalId: createDigitsField(t, 16),
+    birthDate: createDateField(t),
+    address: text.pipe(z.string().min(10, t('onboarding.data.addressError'))),
+    occupation: createChoiceField(onboarding.occupations),
+    incomeBand: createChoiceField(onboarding.incomeBands),
+    accountPurpose: createChoiceField(onboarding.purposes),
+    isContractAccepted: z.boolean().pipe(z.literal(true, t('onboarding.data.consentError'))),
+  });
+}
+
+interface PersonalDataStepProps {
+  header: ScreenHeaderProps;
+  application: Application;
+  onSaved: () => void;
+}
+
+export function PersonalDataStep({ header, application, onSaved }: PersonalDataStepProps) {
+  const { t } = useTranslation();
+  const savedData = application.personalData;
+  const { control, handleSubmit, setError } = useForm({
+    defaultValues: savedData
+      ? {
+          ...savedData,
+          birthDate: moment(savedData.birthDate).format('DD/MM/YYYY'),
+          isContractAccepted: true,
+        }
+      : { fullName: '', nationalId: '', birthDate: '', address: '', isContractAccepted: false },
+    resolver: zodResolver(createSchema(t)),
+  });
+  const save = useMutation({
+    mutationFn: (body: Schemas['ApplicantDataRequest']) =>
+      saveStep(api.put('/onboarding/application/personal-data', { body })),
+    onSuccess: onSaved,
+    onError(error) {
+      if (hasErrorCode(error, 'APPLICANT_TOO_YOUNG')) {
+        setError('birthDate', { message: getErrorText(error) }, { shouldFocus: true });
+      }
+    },
+  });
+
+  const footer = (
+    <>
+      {!hasErrorCode(save.error, 'APPLICANT_TOO_YOUNG') && <ErrorNotice error={save.error} />}
+      <Button
+        label={t('common.continue')}
+        needsConnection
+        isLoading={save.isPending}
+        onPress={handleSubmit((values) => save.mutate(values))}
+      />
+    </>
+  );
+  return (
+    <Screen {...header} footer={footer}>
+      <Introduction title={t('onboarding.data.heading')} text={t('onboarding.data.text')} />
+      <FormTextField
+        control={control}
+        name="fullName"
+        label={t('onboarding.data.fullName')}
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        control={control}
+        name="nationalId"
+        label={t('onboarding.data.nationalId')}
+        placeholder={t('onboarding.data.nationalIdPlaceholder')}
+        inputMode="numeric"
+      />
+      <FormDateField control={control} name="birthDate" label={t('onboarding.data.birthDate')} />
+      <FormTextField
+        control={control}
+        name="address"
+        label={t('onboarding.data.address')}
+        autoComplete="street-address"
+        multiline
+        maxLength={300}
+      />
+      <FormChoiceField
+        control={control}
+        name="occupation"
+        label={t('onboarding.data.occupation')}
+        labels={t('onboarding.occupations', { returnObjects: true })}
+      />
+      <FormChoiceField
+        control={control}
+        name="incomeBand"
+        label={t('onboarding.data.incomeBand')}
+        labels={t('onboarding.incomeBands', { returnObjects: true })}
+      />
+      <FormChoiceField
+        control={control}
+        name="accountPurpose"
+        label={t('onboarding.data.accountPurpose')}
+        labels={t('onboarding.purposes', { returnObjects: true })}
+      />
+      <Card gap="md">
+        <Text color="textSecondary">{t('onboarding.data.contractSummary')}</Text>
+        <ContractDisclosure contract={translateContract(application.contract)} />
+        <Controller
+          control={control}
+          name="isContractAccepted"
+          render={({ field, fieldState }) => (
+            <FieldFrame error={fieldState.error?.message}>
+              <CheckboxRow
+                label={t('onboarding.data.consent')}
+                isOn={field.value}
+                onChange={field.onChange}
+              />
+            </FieldFrame>
+          )}
+        />
+      </Card>
+    </Screen>
+  );
+}
