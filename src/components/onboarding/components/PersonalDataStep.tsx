@@ -44,6 +44,8 @@ function createSchema(t: TFunction) {
   });
 }
 
+type Schema = ReturnType<typeof createSchema>;
+
 interface PersonalDataStepProps {
   header: ScreenHeaderProps;
   application: Application;
@@ -53,14 +55,15 @@ interface PersonalDataStepProps {
 export function PersonalDataStep({ header, application, onSaved }: PersonalDataStepProps) {
   const { t } = useTranslation();
   const savedData = application.personalData;
-  const { control, handleSubmit, setError } = useForm({
-    defaultValues: savedData
-      ? {
-          ...savedData,
-          birthDate: moment(savedData.birthDate).format('DD/MM/YYYY'),
-          isContractAccepted: true,
-        }
-      : { fullName: '', nationalId: '', birthDate: '', address: '', isContractAccepted: false },
+  const { control, handleSubmit, setError } = useForm<z.input<Schema>, unknown, z.output<Schema>>({
+    defaultValues: {
+      fullName: '',
+      nationalId: '',
+      address: '',
+      ...savedData,
+      birthDate: savedData ? moment(savedData.birthDate).format('DD/MM/YYYY') : '',
+      isContractAccepted: !!savedData,
+    },
     resolver: zodResolver(createSchema(t)),
   });
   const save = useMutation({

@@ -1,0 +1,116 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState, type AppStateStatus } from 'react-native';
+import { Refusal } from '../../../dev/api/server';
+import { useFakeDeviceLock } from '../../../dev/devices/deviceLock';
+import { useFakeDevice } from '../../../dev/devices/fakeDevice';
+import { enterPin, pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { getCurrentTime, synchronizeClock } from '../../services/clock';
+import { usePreferences } from '../../services/preferences';
+
+const HOME_TEXT = 'Recent transactions';
+const LOCK_TEXT = 'Enter your PIN to open Wafira.';
+
+async function leaveApp(durationMinutes: number) {
+  const changeState = (state: AppStateStatus) =>
+    jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state));
+  await act(async () => {
+    changeState('background');
+    synchronizeClock(new Date(getCurrentTime() + durationMinutes * 60_000).toISOString());
+    changeState('active');
+  });
+}
+
+async function renderUnlockedApp() {
+  const api = await renderApp({
+    responses: { 'POST /pin/verify': undefined, 'PUT /profile/language': undefined },
+  });
+  await screen.findByText(HOME_TEXT);
+  return api;
+}
+
+afterEach(() => {
+  useFakeDeviceLock.setState(useFakeDeviceLock.getInitialState());
+  jest.mocked(AppState.addEventListener).mockClear();
+  synchronizeClock(new Date().toISOString());
+});
+
+test('the app stays covered at launch when the device lock refuses', async () => {
+  useFakeDeviceLock.setState({ mode: 'refuses' });
+  await renderApp();
+
+  expect(await screen.findByText(LOCK_TEXT)).toBeOnTheScreen();
+  expect(screen.queryByText(HOME_TEXT)).toBeNull();
+});
+
+test('a wrong PIN leaves the app locked', async () => {
+  useFakeDeviceLock.setState({ mode: 'absent' });
+  await renderApp({
+    responses: { 'POST /pin/verify': new Refusal('PIN_INCORRECT', { remainingAttemptCount: 2 }) },
+  });
+
+  await enterPin();
+
+  expect(await screen.findByText('Wrong PIN. Attempts left: 2.')).toBeOnTheScreen();
+  expect(screen.queryByText(HOME_TEXT)).toBeNull();
+});
+
+test('the device lock opens the app offline', async () => {
+  useFakeDevice.setState({ isOnline: false });
+  useFakeDeviceLock.setState({ mode: 'refuses' });
+  await renderApp();
+  await screen.findByText(/cannot be checked offline/);
+  useFakeDeviceLock.setState({ mode: 'accepts' });
+
+  await pressButton('Use phone lock');
+
+  expect(await screen.findByText(HOME_TEXT)).toBeOnTheScreen();
+});
+
+test('four minutes in the background do not lock the app', async () => {
+  await renderUnlockedApp();
+  useFakeDeviceLock.setState({ mode: 'refuses' });
+
+  await leaveApp(4);
+
+  expect(screen.getByText(HOME_TEXT)).toBeOnTheScreen();
+});
+
+test('a device lock added since the last unlock counts only after the PIN', async () => {
+  await AsyncStorage.setItem('customer.isDeviceLockUntrusted', 'true');
+  await renderApp({ responses: { 'POST /pin/verify': undefined } });
+  await screen.findByText(LOCK_TEXT);
+  await enterPin();
+  await screen.findByText(HOME_TEXT);
+
+  await leaveApp(6);
+
+  expect(await screen.findByText(HOME_TEXT)).toBeOnTheScreen();
+});
+
+test('signing out from the lock screen erases the token and cached data', async () => {
+  useFakeDeviceLock.setState({ mode: 'absent' });
+  await renderApp({ responses: { 'DELETE /sessions/current': undefined } });
+  await pressButton('Sign out');
+  await screen.findByText('Sign out of Wafira?');
+
+  await pressButton('Sign out');
+
+  await screen.findByText('Open account');
+  expect(await AsyncStorage.getItem('keychain.session')).toBeNull();
+  expect(await AsyncStorage.getItem('customer.queries')).not.toEqual(
+    expect.stringContaining('Siti')
+  );
+});
+
+test('a change of language reaches the server', async () => {
+  const api = await renderUnlockedApp();
+
+  await act(async () => usePreferences.setState({ language: 'id' }));
+
+  await waitFor(() =>
+    expect(api.requests).toContainEqual(
+      expect.objectContaining({ route: 'PUT /profile/language', body: { language: 'id' } })
+    )
+  );
+});
