@@ -1,1 +1,134 @@
-export const giving = { errors: {} };
+export const giving = {
+  shortcut: { en: 'Infaq', id: 'Infak' },
+  title: { en: 'Donation and infaq', id: 'Donasi dan infak' },
+  purposes: {
+    donation: { en: 'Donation', id: 'Donasi' },
+    infaq: { en: 'Infaq', id: 'Infak' },
+    charity: { en: 'Charity', id: 'Sedekah' },
+  },
+  allKinds: { en: 'All', id: 'Semua' },
+  campaigns: { en: 'Campaigns', id: 'Program' },
+  campaign: { en: 'Campaign', id: 'Program' },
+  institution: { en: 'Institution', id: 'Lembaga' },
+  directTitle: { en: 'Infaq to an institution', id: 'Infak ke lembaga' },
+  directText: { en: 'Used where it is needed most', id: 'Disalurkan ke yang paling membutuhkan' },
+  charityTitle: { en: 'Give as charity', id: 'Bersedekah' },
+  emptyTitle: { en: 'No open campaigns', id: 'Belum ada program' },
+  emptyText: {
+    en: 'New campaigns appear here. You can still give infaq to an institution.',
+    id: 'Program baru akan tampil di sini. Anda tetap bisa berinfak ke lembaga.',
+  },
+  noInstitutionTitle: { en: 'No institution yet', id: 'Belum ada lembaga' },
+  noInstitutionText: {
+    en: 'No institution can receive this payment now. Please check again later.',
+    id: 'Belum ada lembaga yang dapat menerima pembayaran ini. Silakan periksa lagi nanti.',
+  },
+  ofTarget: { en: 'of {{target, rupiah}}', id: 'dari {{target, rupiah}}' },
+  giftCount: { en: 'Gifts: {{giftCount}}', id: '{{giftCount}} kali dibantu' },
+  endsOn: { en: 'Until {{endsOn, date}}', id: 'Hingga {{endsOn, date}}' },
+  noFee: {
+    en: 'No fee. The whole amount goes to the institution.',
+    id: 'Tanpa biaya. Seluruh nominal diteruskan ke lembaga.',
+  },
+  closed: {
+    en: 'This campaign has ended. Thank you to everyone who gave.',
+    id: 'Program ini sudah berakhir. Terima kasih kepada semua yang telah membantu.',
+  },
+  give: { en: 'Give {{total, rupiah}}', id: 'Salurkan {{total, rupiah}}' },
+  zakat: {
+    title: { en: 'Zakat', id: 'Zakat' },
+    bases: {
+      wealth: { en: 'Wealth', id: 'Harta' },
+      income: { en: 'Income', id: 'Penghasilan' },
+    },
+    labels: {
+      wealth: { en: 'Zakat on wealth', id: 'Zakat mal' },
+      income: { en: 'Zakat on income', id: 'Zakat penghasilan' },
+    },
+    explanations: {
+      wealth: {
+        en: 'Due when your net assets have been worth at least {{grams}} grams of gold for a lunar year.',
+        id: 'Wajib bila harta bersih Anda senilai minimal {{grams}} gram emas selama satu tahun Hijriah.',
+      },
+      income: {
+        en: 'Due for each month in which your income reaches the nisab.',
+        id: 'Wajib pada setiap bulan ketika penghasilan Anda mencapai nisab.',
+      },
+    },
+    rateOfAssets: { en: '{{rate}} of your wealth', id: '{{rate}} dari harta Anda' },
+    rateOfIncome: { en: '{{rate}} of your income', id: '{{rate}} dari penghasilan Anda' },
+    atWafira: { en: 'At Wafira', id: 'Di Wafira' },
+    prefilled: {
+      en: 'Filled in from your balances. Change any figure.',
+      id: 'Terisi dari saldo Anda dan bisa diubah.',
+    },
+    elsewhere: { en: 'Elsewhere', id: 'Di luar Wafira' },
+    savings: { en: 'Savings and deposits', id: 'Tabungan dan deposito' },
+    gold: { en: 'Gold', id: 'Emas' },
+    securities: { en: 'Sukuk and funds', id: 'Sukuk dan reksa dana' },
+    otherAssets: { en: 'Other assets', id: 'Harta lainnya' },
+    otherAssetsHint: {
+      en: 'Cash, other banks, gold at home and trade goods.',
+      id: 'Uang tunai, bank lain, emas simpanan, dan barang dagangan.',
+    },
+    debts: { en: 'Debts due', id: 'Utang jatuh tempo' },
+    heldForYear: { en: 'Held for a full year?', id: 'Sudah dimiliki setahun?' },
+    heldForYearHint: {
+      en: 'One lunar year (haul) is {{dayCount}} days',
+      id: 'Satu haul adalah {{dayCount}} hari',
+    },
+    salary: { en: 'Monthly income', id: 'Penghasilan per bulan' },
+    bonus: { en: 'Bonus and other income this month', id: 'Bonus dan pendapatan lain bulan ini' },
+    calculate: { en: 'Calculate zakat', id: 'Hitung zakat' },
+    due: { en: 'Zakat due', id: 'Zakat yang wajib ditunaikan' },
+    notObligatory: { en: 'Zakat not obligatory', id: 'Belum wajib zakat' },
+    belowNisab: {
+      en: 'You are {{shortfall, rupiah}} below the nisab. You can still give as charity.',
+      id: 'Masih kurang {{shortfall, rupiah}} dari nisab. Anda tetap bisa bersedekah.',
+    },
+    heldUnderAYear: {
+      en: 'Your assets reach the nisab, but have not been held for a year. You can still give as charity.',
+      id: 'Harta Anda mencapai nisab, tetapi belum genap satu haul. Anda tetap bisa bersedekah.',
+    },
+    working: { en: 'How it is calculated', id: 'Rincian perhitungan' },
+    assets: { en: 'Total assets', id: 'Total harta' },
+    netAssets: { en: 'Net assets', id: 'Harta bersih' },
+    income: { en: 'Income this month', id: 'Penghasilan bulan ini' },
+    goldPrice: { en: 'Gold sell price per gram', id: 'Harga jual emas per gram' },
+    goldNisab: { en: 'Nisab ({{grams}} grams)', id: 'Nisab ({{grams}} gram)' },
+    nisab: { en: 'Nisab', id: 'Nisab' },
+    priceTime: { en: 'Gold price of {{at, instant}}', id: 'Harga emas per {{at, instant}}' },
+    amount: { en: 'Zakat ({{rate}})', id: 'Zakat ({{rate}})' },
+    pay: { en: 'Pay zakat', id: 'Bayar zakat' },
+    licence: { en: "Institution's licence", id: 'Izin lembaga' },
+    history: { en: 'Zakat paid', id: 'Riwayat zakat' },
+    yearTotal: { en: 'Paid in {{year}}', id: 'Ditunaikan pada {{year}}' },
+    taxNote: {
+      en: 'Keep the receipts: zakat paid to a licensed institution can reduce your taxable income.',
+      id: 'Simpan buktinya: zakat melalui lembaga resmi dapat mengurangi penghasilan kena pajak.',
+    },
+    emptyTitle: { en: 'No zakat paid yet', id: 'Belum ada zakat' },
+    emptyText: {
+      en: 'Zakat that you pay here is listed by year, with its receipts.',
+      id: 'Zakat yang Anda bayar di sini tercatat per tahun beserta buktinya.',
+    },
+  },
+  errors: {
+    CAMPAIGN_CLOSED: {
+      en: 'This campaign has ended, and no money was taken. Choose another one.',
+      id: 'Program ini sudah berakhir dan dana Anda tidak terpotong. Pilih program lain.',
+    },
+    INSTITUTION_UNAVAILABLE: {
+      en: 'This institution cannot receive this payment now. Choose another one.',
+      id: 'Lembaga ini sedang tidak dapat menerima pembayaran ini. Pilih lembaga lain.',
+    },
+    NISAB_UNAVAILABLE: {
+      en: 'The gold price for the nisab is not available yet. Try again later.',
+      id: 'Harga emas untuk nisab belum tersedia. Coba lagi nanti.',
+    },
+    ZAKAT_NOT_DUE: {
+      en: 'At the current nisab, zakat is not obligatory. You can give as charity.',
+      id: 'Dengan nisab saat ini, Anda belum wajib zakat. Anda tetap bisa bersedekah.',
+    },
+  },
+};

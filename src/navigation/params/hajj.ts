@@ -1,1 +1,8 @@
-export type HajjParamList = object;
+export type HajjParamList = {
+  Hajj: undefined;
+  HajjDeposit: undefined;
+  HajjPlan: undefined;
+  HajjRuns: undefined;
+  PilgrimagePackages: undefined;
+  PilgrimageGuide: undefined;
+};

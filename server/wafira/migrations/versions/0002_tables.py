@@ -14,9 +14,11 @@ APPEND_ONLY_TABLES = [
     "fund_navs",
     "gold_movements",
     "incoming_transfers",
+    "institution_payouts",
     "ledger_entries",
     "pawn_entries",
     "qr_refunds",
+    "zakat_records",
 ]
 
 
@@ -223,10 +225,40 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_plausible"),
     )
     op.create_table(
+        "institutions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("zakat_licence_number", sa.Text(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_institutions")),
+        sa.UniqueConstraint("name", name=op.f("uq_institutions_name")),
+    )
+    op.create_table(
         "job_runs",
         sa.Column("name", sa.Text(), nullable=False),
         sa.Column("finished_at", sa.DateTime(timezone=True), nullable=False),
         sa.PrimaryKeyConstraint("name", name=op.f("pk_job_runs")),
+    )
+    op.create_table(
+        "pilgrimage_packages",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("hajj", "umrah", name="pilgrimagekind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("name", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("inclusions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("organizer", sa.Text(), nullable=False),
+        sa.Column("contact_phone", sa.Text(), nullable=False),
+        sa.Column("price", sa.BigInteger(), nullable=False),
+        sa.Column("day_count", sa.BigInteger(), nullable=False),
+        sa.Column("departure_city", sa.Text(), nullable=False),
+        sa.Column("departure_date", sa.Date(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pilgrimage_packages")),
     )
     op.create_table(
         "product_settings",
@@ -499,6 +531,51 @@ def upgrade() -> None:
         op.f("ix_biller_search_terms_biller_id"), "biller_search_terms", ["biller_id"], unique=False
     )
     op.create_table(
+        "campaigns",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "kind",
+            sa.Enum("donation", "infaq", name="campaignkind", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column(
+            "cause",
+            sa.Enum(
+                "education",
+                "health",
+                "disaster_relief",
+                "mosque",
+                "food",
+                "water",
+                "other",
+                name="campaigncause",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("title", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("description", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("target", sa.BigInteger(), nullable=False),
+        sa.Column("collected", sa.BigInteger(), nullable=False),
+        sa.Column("donation_count", sa.BigInteger(), nullable=False),
+        sa.Column("ends_on", sa.Date(), nullable=True),
+        sa.Column("is_active", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_campaigns_institution_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_campaigns")),
+    )
+    op.create_index(
+        op.f("ix_campaigns_created_at_id"),
+        "campaigns",
+        ["created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("is_active"),
+    )
+    op.create_table(
         "customer_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -614,6 +691,58 @@ def upgrade() -> None:
         op.f("ix_gold_movements_customer_id_created_at_id"),
         "gold_movements",
         ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_table(
+        "institution_balances",
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "fund",
+            sa.Enum("zakat", "infaq", "donation", name="givingfund", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("collected", sa.BigInteger(), nullable=False),
+        sa.Column("paid_out", sa.BigInteger(), nullable=False),
+        sa.CheckConstraint(
+            "paid_out <= collected", name=op.f("ck_institution_balances_paid_out_within_collected")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"],
+            ["institutions.id"],
+            name=op.f("fk_institution_balances_institution_id"),
+        ),
+        sa.PrimaryKeyConstraint("institution_id", "fund", name=op.f("pk_institution_balances")),
+    )
+    op.create_table(
+        "institution_payouts",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "fund",
+            sa.Enum("zakat", "infaq", "donation", name="givingfund", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["institution_id"],
+            ["institutions.id"],
+            name=op.f("fk_institution_payouts_institution_id"),
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_institution_payouts")),
+        sa.UniqueConstraint(
+            "institution_id",
+            "fund",
+            "reference",
+            name=op.f("uq_institution_payouts_institution_id_fund_reference"),
+        ),
+        info={"append_only": True},
+    )
+    op.create_index(
+        op.f("ix_institution_payouts_institution_id_fund_created_at_id"),
+        "institution_payouts",
+        ["institution_id", "fund", "created_at", "id"],
         unique=False,
     )
     op.create_table(
@@ -1159,6 +1288,40 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("customer_id", "fund_id", name=op.f("pk_fund_holdings")),
     )
     op.create_table(
+        "hajj_plans",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("source_account_id", sa.Uuid(), nullable=False),
+        sa.Column("monthly_amount", sa.BigInteger(), nullable=False),
+        sa.Column("day_of_month", sa.BigInteger(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("is_stopped", sa.Boolean(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("next_run", sa.Date(), nullable=False),
+        sa.CheckConstraint(
+            "day_of_month BETWEEN 1 AND 28", name=op.f("ck_hajj_plans_day_in_every_month")
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_hajj_plans_account_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_hajj_plans_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["source_account_id"], ["accounts.id"], name=op.f("fk_hajj_plans_source_account_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hajj_plans")),
+        sa.UniqueConstraint("account_id", name=op.f("uq_hajj_plans_account_id")),
+    )
+    op.create_index(
+        op.f("ix_hajj_plans_next_run"),
+        "hajj_plans",
+        ["next_run"],
+        unique=False,
+        postgresql_where=sa.text("active"),
+    )
+    op.create_table(
         "onboarding_applications",
         sa.Column("customer_id", sa.Uuid(), nullable=False),
         sa.Column("has_personal_data", sa.Boolean(), nullable=False),
@@ -1666,6 +1829,64 @@ def upgrade() -> None:
         postgresql_where=sa.text("nav IS NULL"),
     )
     op.create_table(
+        "hajj_runs",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("plan_id", sa.Uuid(), nullable=False),
+        sa.Column("period", sa.Date(), nullable=False),
+        sa.Column("due_date", sa.Date(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "status",
+            sa.Enum(
+                "success",
+                "retrying",
+                "skipped",
+                "cancelled",
+                name="hajjrunstatus",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=False,
+        ),
+        sa.Column("attempt_count", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "failure",
+            sa.Enum(
+                "insufficient_funds",
+                "account_unavailable",
+                name="hajjrunfailure",
+                native_enum=False,
+                length=40,
+            ),
+            nullable=True,
+        ),
+        sa.Column("transaction_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_hajj_runs_customer_id")
+        ),
+        sa.ForeignKeyConstraint(["plan_id"], ["hajj_plans.id"], name=op.f("fk_hajj_runs_plan_id")),
+        sa.ForeignKeyConstraint(
+            ["transaction_id"], ["transactions.id"], name=op.f("fk_hajj_runs_transaction_id")
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_hajj_runs")),
+        sa.UniqueConstraint("plan_id", "due_date", name=op.f("uq_hajj_runs_plan_id_due_date")),
+    )
+    op.create_index(
+        op.f("ix_hajj_runs_customer_id_created_at_id"),
+        "hajj_runs",
+        ["customer_id", "created_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_hajj_runs_plan_id_period"),
+        "hajj_runs",
+        ["plan_id", "period"],
+        unique=True,
+        postgresql_where=sa.text("status = 'success'"),
+    )
+    op.create_table(
         "incoming_transfers",
         sa.Column("partner_reference", sa.Text(), nullable=False),
         sa.Column("transaction_id", sa.Uuid(), nullable=False),
@@ -1948,6 +2169,45 @@ def upgrade() -> None:
     )
     op.create_index(
         op.f("ix_support_cases_transaction_id"), "support_cases", ["transaction_id"], unique=False
+    )
+    op.create_table(
+        "zakat_records",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("customer_id", sa.Uuid(), nullable=False),
+        sa.Column("institution_id", sa.Uuid(), nullable=False),
+        sa.Column("year", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "basis",
+            sa.Enum("wealth", "income", name="zakatbasis", native_enum=False, length=40),
+            nullable=False,
+        ),
+        sa.Column("assets", sa.BigInteger(), nullable=False),
+        sa.Column("nisab", sa.BigInteger(), nullable=False),
+        sa.Column("amount", sa.BigInteger(), nullable=False),
+        sa.Column("paid_tx_id", sa.Uuid(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["customer_id"], ["customers.id"], name=op.f("fk_zakat_records_customer_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["institution_id"], ["institutions.id"], name=op.f("fk_zakat_records_institution_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["paid_tx_id"],
+            ["transactions.id"],
+            name=op.f("fk_zakat_records_paid_tx_id"),
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_zakat_records")),
+        sa.UniqueConstraint("paid_tx_id", name=op.f("uq_zakat_records_paid_tx_id")),
+        info={"append_only": True},
+    )
+    op.create_index(
+        op.f("ix_zakat_records_customer_id_year_created_at_id"),
+        "zakat_records",
+        ["customer_id", "year", "created_at", "id"],
+        unique=False,
     )
     op.create_table(
         "pawn_entries",

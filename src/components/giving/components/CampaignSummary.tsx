@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { pickText } from '../../../i18n';
+import type { Schemas } from '../../../services/api';
+import type { Tone } from '../../../theme';
+import type { IconName } from '../../../types/icon';
+import { formatRupiah, groupThousands } from '../../../utils/formatNumbers';
+import { Column, IconBadge, ProgressBar, Row, Text } from '../../common';
+
+const CAUSE_STYLES: Record<Schemas['CampaignCause'], { name: IconName; tone: Tone }> = {
+  education: { name: 'school-outline', tone: 'gold' },
+  health: { name: 'heart-pulse', tone: 'error' },
+  disaster_relief: { name: 'lifebuoy', tone: 'warning' },
+  mosque: { name: 'mosque-outline', tone: 'success' },
+  food: { name: 'rice', tone: 'warning' },
+  water: { name: 'water-outline', tone: 'accent' },
+  other: { name: 'hand-heart-outline', tone: 'accent' },
+};
+
+export function CampaignSummary({ campaign }: { campaign: Schemas['CampaignResponse'] }) {
+  const { t } = useTranslation();
+  const { collected, target, endsOn } = campaign;
+  const title = pickText(campaign.title);
+  return (
+    <Column gap="md">
+      <Row>
+        <IconBadge {...CAUSE_STYLES[campaign.cause]} size={48} />
+        <Column isFlexible>
+          <Text variant="section">{title}</Text>
+          <Text variant="caption" color="textMuted">
+            {t(`giving.purposes.${campaign.kind}`)} · {campaign.institution.name}
+          </Text>
+        </Column>
+      </Row>
+      <Column gap="sm">
+        <Text variant="caption" color="textMuted">
+          <Text variant="rowTitle">{formatRupiah(collected)}</Text>{' '}
+          {t('giving.ofTarget', { target })}
+        </Text>
+        <ProgressBar progress={Math.min(collected / target, 1)} label={title} tone="success" />
+        <Row gap="xs" justify="space-between" style={styles.facts}>
+          <Text variant="caption" color="textMuted">
+            {t('giving.giftCount', { giftCount: groupThousands(campaign.donationCount) })}
+          </Text>
+          {!!endsOn && (
+            <Text variant="caption" color="textMuted">
+              {t('giving.endsOn', { endsOn })}
+            </Text>
+          )}
+        </Row>
+      </Column>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { flexWrap: 'wrap' } });

@@ -1,0 +1,5 @@
+import { useApiQuery } from '../../../hooks/useApiQuery';
+
+export function useInstitutions() {
+  return useApiQuery('/giving/institutions', {});
+}

@@ -1,0 +1,95 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useApiQuery } from '../../hooks/useApiQuery';
+import { pickText } from '../../i18n';
+import { formatRupiah } from '../../utils/formatNumbers';
+import {
+  Card,
+  Column,
+  Icon,
+  IconBadge,
+  Notice,
+  Pill,
+  QueryView,
+  Row,
+  Screen,
+  SegmentedTabs,
+  StateMessage,
+  Text,
+  Touchable,
+} from '../common';
+import { describeDeparture, PackageSheet, type PilgrimagePackage } from './components/PackageSheet';
+
+const KINDS = ['umrah', 'hajj'] as const;
+
+function PackageCard({ item, onPress }: { item: PilgrimagePackage; onPress: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Touchable role="button" onPress={onPress}>
+      <Card gap="md">
+        <Row>
+          <IconBadge name="mosque-outline" tone="gold" size={48} />
+          <Column isFlexible>
+            <Text variant="section">{pickText(item.name)}</Text>
+            <Text variant="caption" color="textMuted">
+              {item.organizer}
+            </Text>
+          </Column>
+          <Icon name="chevron-right" color="textMuted" />
+        </Row>
+        <Row gap="sm" style={styles.facts}>
+          <Pill tone="textMuted" icon="calendar-outline" label={describeDeparture(item, t)} />
+          <Pill
+            tone="textMuted"
+            icon="clock-outline"
+            label={t('hajj.packages.dayCount', { dayCount: item.dayCount })}
+          />
+          <Pill tone="textMuted" icon="airplane-takeoff" label={item.departureCity} />
+        </Row>
+        <Row justify="space-between" style={styles.facts}>
+          <Text color="textMuted">{t('hajj.packages.perPerson')}</Text>
+          <Text variant="header">{formatRupiah(item.price)}</Text>
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function PilgrimagePackagesScreen() {
+  const { t } = useTranslation();
+  const query = useApiQuery('/hajj/packages', {});
+  const [kind, setKind] = useState<PilgrimagePackage['kind']>('umrah');
+  const [openPackage, setOpenPackage] = useState<PilgrimagePackage>();
+  const packages = query.data?.items.filter((item) => item.kind === kind) ?? [];
+  return (
+    <Screen title={t('hajj.packages.title')} onRefresh={query.refetch}>
+      <SegmentedTabs
+        options={KINDS.map((value) => ({ value, label: t(`hajj.packages.kinds.${value}`) }))}
+        value={kind}
+        onChange={setKind}
+      />
+      <QueryView query={query}>
+        {() =>
+          packages.length === 0 ? (
+            <StateMessage
+              icon="airplane"
+              title={t('hajj.packages.emptyTitle')}
+              text={t('hajj.packages.emptyText')}
+            />
+          ) : (
+            <>
+              {packages.map((item) => (
+                <PackageCard key={item.id} item={item} onPress={() => setOpenPackage(item)} />
+              ))}
+              <Notice text={t('hajj.packages.disclaimer')} />
+            </>
+          )
+        }
+      </QueryView>
+      {openPackage && <PackageSheet item={openPackage} onClose={() => setOpenPackage(undefined)} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ facts: { flexWrap: 'wrap' } });
