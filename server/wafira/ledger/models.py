@@ -66,7 +66,8 @@ AccountId = Annotated[UUID, mapped_column(sa.ForeignKey(Account.id))]
 
 
 # What History searches. A query must repeat this expression exactly to use its index.
-TRANSACTION_SEARCH_TEXT = "(' ' || counterparty || ' ' || coalesce(meta ->> 'note', ''))"
+# The parentheses are those that PostgreSQL stores, which Alembic compares.
+TRANSACTION_SEARCH_TEXT = "(((' ' || counterparty) || ' ') || coalesce(meta ->> 'note', ''))"
 
 
 class Transaction(Base):
@@ -82,7 +83,8 @@ class Transaction(Base):
         sa.Index(
             "ix_transactions_search",
             "customer_id",
-            sa.text(f"{TRANSACTION_SEARCH_TEXT} gin_trgm_ops"),
+            sa.literal_column(TRANSACTION_SEARCH_TEXT).label("search_text"),
+            postgresql_ops={"search_text": "gin_trgm_ops"},
             postgresql_using="gin",
             # Every search reads the whole pending list; this is the smallest size, in kB.
             postgresql_with={"gin_pending_list_limit": 64},

@@ -9,13 +9,14 @@ from xml.sax.saxutils import escape
 from reportlab.lib.colors import HexColor
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
+from reportlab.lib.utils import simpleSplit
+from reportlab.pdfbase.pdfdoc import PDFDocument
 from reportlab.pdfbase.pdfmetrics import registerFont
 from reportlab.pdfbase.ttfonts import TTFont
 from reportlab.pdfgen.canvas import Canvas
 from reportlab.platypus import (
     BaseDocTemplate,
     Flowable,
-    LongTable,
     Paragraph,
     SimpleDocTemplate,
     Spacer,
@@ -30,19 +31,32 @@ from wafira.statements.service import Statement, StatementRow
 from wafira.statements.texts import get_texts
 
 FONT_DIRECTORY = Path(__file__).parent / "data"
-REGULAR_FONT = TTFont("PlusJakartaSans-Regular", FONT_DIRECTORY / "PlusJakartaSans-Regular.ttf")
-BOLD_FONT = TTFont("PlusJakartaSans-Bold", FONT_DIRECTORY / "PlusJakartaSans-Bold.ttf")
+
+
+class SharedFont(TTFont):
+    """Embedding a font moves a read position that all documents share, so it takes a lock."""
+
+    embedding_lock = Lock()
+
+    def addObjects(self, doc: PDFDocument) -> None:  # noqa: N802
+        with self.embedding_lock:
+            super().addObjects(doc)
+
+
+REGULAR_FONT = SharedFont("PlusJakartaSans-Regular", FONT_DIRECTORY / "PlusJakartaSans-Regular.ttf")
+BOLD_FONT = SharedFont("PlusJakartaSans-Bold", FONT_DIRECTORY / "PlusJakartaSans-Bold.ttf")
 registerFont(REGULAR_FONT)
 registerFont(BOLD_FONT)
-# Subsetting a font moves a read position that all documents share.
-FONT_LOCK = Lock()
 
 ACCENT, MUTED, RULE, TINT = map(HexColor, ("#1c58b8", "#626262", "#dfe2e8", "#f4f5f7"))
 MARGIN = 40
-COLUMN_WIDTHS = [92, 221, 95, 95]
+FRAME_PADDING = CELL_PADDING = 6
+TABLE_WIDTH = A4[0] - 2 * (MARGIN + FRAME_PADDING)
+DESCRIPTION_LEFT, DESCRIPTION_WIDTH, AMOUNT_RIGHT = 98, 210, 402
 
 BODY = ParagraphStyle("body", fontName=REGULAR_FONT.fontName, fontSize=9, leading=13)
 CAPTION = ParagraphStyle("caption", BODY, fontSize=7.5, leading=11, textColor=MUTED)
+HEADING = ParagraphStyle("heading", BODY, fontName=BOLD_FONT.fontName)
 NAME = ParagraphStyle("name", fontName=BOLD_FONT.fontName, fontSize=12, leading=18)
 TITLE = ParagraphStyle("title", NAME, fontSize=20, leading=36, textColor=ACCENT)
 
@@ -55,10 +69,56 @@ def to_printable_character(character: str) -> str:
     return "?"
 
 
+def to_printable_text(text: str) -> str:
+    characters = unicodedata.normalize("NFC", " ".join(text.split()))
+    return "".join(map(to_printable_character, characters))
+
+
 def create_paragraph(text: str, style: ParagraphStyle) -> Paragraph:
     """`Paragraph` parses markup, so `text` is escaped."""
-    characters = unicodedata.normalize("NFC", " ".join(text.split()))
-    return Paragraph(escape("".join(map(to_printable_character, characters))), style)
+    return Paragraph(escape(to_printable_text(text)), style)
+
+
+class TableRow(Flowable):
+    """One row, laid out alone: splitting a `Table` across pages takes quadratic time."""
+
+    def __init__(
+        self,
+        date: str,
+        title: str,
+        amount: str,
+        balance: str,
+        caption: str = "",
+        style: ParagraphStyle = BODY,
+    ) -> None:
+        super().__init__()
+        self.date, self.amount, self.balance, self.style = date, amount, balance, style
+        self.lines = [
+            (line, line_style)
+            for text, line_style in ((title, style), (caption, CAPTION))
+            for line in simpleSplit(
+                to_printable_text(text), line_style.fontName, line_style.fontSize, DESCRIPTION_WIDTH
+            )
+        ]
+        self.width = TABLE_WIDTH
+        self.height = 2 * CELL_PADDING + sum(line_style.leading for _, line_style in self.lines)
+
+    def set_style(self, style: ParagraphStyle) -> None:
+        self.canv.setFont(style.fontName, style.fontSize)
+        self.canv.setFillColor(style.textColor)
+
+    def draw(self) -> None:
+        baseline = self.height - CELL_PADDING - self.style.fontSize
+        self.set_style(self.style)
+        self.canv.drawString(CELL_PADDING, baseline, self.date)
+        self.canv.drawRightString(AMOUNT_RIGHT, baseline, self.amount)
+        self.canv.drawRightString(TABLE_WIDTH - CELL_PADDING, baseline, self.balance)
+        for line, style in self.lines:
+            self.set_style(style)
+            self.canv.drawString(DESCRIPTION_LEFT, baseline, line)
+            baseline -= style.leading
+        self.canv.setStrokeColor(RULE)
+        self.canv.line(0, 0, TABLE_WIDTH, 0)
 
 
 def create_summary(statement: Statement, texts: dict[str, str]) -> Table:
@@ -70,7 +130,7 @@ def create_summary(statement: Statement, texts: dict[str, str]) -> Table:
     }
     return Table(
         [[texts[key] for key in amounts], [format_rupiah(amount) for amount in amounts.values()]],
-        colWidths=sum(COLUMN_WIDTHS) / len(amounts),
+        colWidths=TABLE_WIDTH / len(amounts),
         style=[
             ("BACKGROUND", (0, 0), (-1, -1), TINT),
             ("FONT", (0, 0), (-1, 0), REGULAR_FONT.fontName, 8),
@@ -82,7 +142,7 @@ def create_summary(statement: Statement, texts: dict[str, str]) -> Table:
     )
 
 
-def create_row_cells(row: StatementRow, texts: dict[str, str]) -> list[object]:
+def create_table_row(row: StatementRow, texts: dict[str, str]) -> TableRow:
     facts = [
         texts["reversal" if row.is_reversal else row.type],
         row.is_pending and texts["pending"],
@@ -90,34 +150,12 @@ def create_row_cells(row: StatementRow, texts: dict[str, str]) -> list[object]:
         row.fee and f"{texts['fee']} {format_rupiah(row.fee)}",
         row.reference,
     ]
-    return [
-        f"{row.posted_at.astimezone(WIB):%d/%m/%Y %H:%M}",
-        [
-            create_paragraph(row.counterparty, BODY),
-            create_paragraph(" · ".join(str(fact) for fact in facts if fact), CAPTION),
-        ],
-        ("+" if row.change > 0 else "") + format_rupiah(row.change),
-        format_rupiah(row.balance),
-    ]
-
-
-def create_row_table(statement: Statement, texts: dict[str, str]) -> Flowable:
-    if not statement.rows:
-        return create_paragraph(texts["no_rows"], BODY)
-    header: list[object] = [texts[key] for key in ("date", "description", "amount", "balance")]
-    return LongTable(
-        [header, *(create_row_cells(row, texts) for row in statement.rows)],
-        colWidths=COLUMN_WIDTHS,
-        repeatRows=1,
-        style=[
-            ("FONT", (0, 0), (-1, 0), BOLD_FONT.fontName, 8.5),
-            ("FONT", (0, 1), (-1, -1), REGULAR_FONT.fontName, 8.5),
-            ("ALIGN", (2, 0), (-1, -1), "RIGHT"),
-            ("VALIGN", (0, 0), (-1, -1), "TOP"),
-            ("TOPPADDING", (0, 0), (-1, -1), 6),
-            ("BOTTOMPADDING", (0, 0), (-1, -1), 6),
-            ("LINEBELOW", (0, 0), (-1, -1), 0.5, RULE),
-        ],
+    return TableRow(
+        date=f"{row.posted_at.astimezone(WIB):%d/%m/%Y  %H:%M}",
+        title=row.counterparty,
+        caption=" · ".join(str(fact) for fact in facts if fact),
+        amount=("+" if row.change > 0 else "") + format_rupiah(row.change),
+        balance=format_rupiah(row.balance),
     )
 
 
@@ -125,6 +163,11 @@ def render_statement(statement: Statement, holder_name: str, language: Language)
     texts, account = get_texts(language), statement.account
     title = f"{get_config().bank_name} · {texts['title']}"
     issued = f"{texts['issued']} {get_current_time().astimezone(WIB):%d/%m/%Y %H:%M} WIB"
+
+    header = TableRow(
+        texts["date"], texts["description"], texts["amount"], texts["balance"], style=HEADING
+    )
+    rows = [create_table_row(row, texts) for row in statement.rows]
 
     def draw_footer(canvas: Canvas, _: BaseDocTemplate) -> None:
         canvas.setFont(REGULAR_FONT.fontName, CAPTION.fontSize)
@@ -135,7 +178,11 @@ def render_statement(statement: Statement, holder_name: str, language: Language)
             f"{account.number} · {issued} · {texts['page']} {canvas.getPageNumber()}",
         )
 
-    flowables = [
+    def draw_header_and_footer(canvas: Canvas, document: BaseDocTemplate) -> None:
+        header.drawOn(canvas, MARGIN + FRAME_PADDING, A4[1] - MARGIN - FRAME_PADDING)
+        draw_footer(canvas, document)
+
+    flowables: list[Flowable] = [
         create_paragraph(title, TITLE),
         create_paragraph(holder_name, NAME),
         create_paragraph(f"{texts[account.type]} {account.number}", BODY),
@@ -145,7 +192,7 @@ def render_statement(statement: Statement, holder_name: str, language: Language)
         Spacer(0, 14),
         create_summary(statement, texts),
         Spacer(0, 14),
-        create_row_table(statement, texts),
+        *([header, *rows] if rows else [create_paragraph(texts["no_rows"], BODY)]),
     ]
     output = BytesIO()
     document = SimpleDocTemplate(
@@ -158,6 +205,5 @@ def render_statement(statement: Statement, holder_name: str, language: Language)
         topMargin=MARGIN,
         bottomMargin=MARGIN,
     )
-    with FONT_LOCK:
-        document.build(flowables, onFirstPage=draw_footer, onLaterPages=draw_footer)
+    document.build(flowables, onFirstPage=draw_footer, onLaterPages=draw_header_and_footer)
     return output.getvalue()

@@ -1572,10 +1572,11 @@ def upgrade() -> None:
         [
             "customer_id",
             sa.literal_column(
-                "(' ' || counterparty || ' ' || coalesce(meta ->> 'note', '')) gin_trgm_ops"
-            ),
+                "(((' ' || counterparty) || ' ') || coalesce(meta ->> 'note', ''))"
+            ).label("search_text"),
         ],
         unique=False,
+        postgresql_ops={"search_text": "gin_trgm_ops"},
         postgresql_using="gin",
         postgresql_with={"gin_pending_list_limit": 64},
     )
