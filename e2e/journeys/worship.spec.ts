@@ -32,6 +32,8 @@ test('a bookmark at 2:282 reopens on that ayah at the largest text size', async 
   await phone.launch();
   await phone.tap("Prayer times & Qur'an");
   await openSurah(phone, 'baqoroh', 'Al-Baqarah');
+  await expect(findAyah(phone, 1).getByText('Last read')).toBeVisible();
+  expect(await page.getByTestId('ayah').count()).toBeLessThanOrEqual(MAX_MOUNTED_AYAH_COUNT);
   await phone.tap('Go to ayah');
   await phone.fill('Ayah number', '282');
   await phone.tap('Go');
@@ -47,8 +49,9 @@ test('a bookmark at 2:282 reopens on that ayah at the largest text size', async 
   await phone.tap('Continue reading');
 
   await expectBookmarkAtTop(phone, 282);
-  expect(await page.getByTestId('ayah').count()).toBeLessThanOrEqual(MAX_MOUNTED_AYAH_COUNT);
   await phone.capture('worship/reader-largest');
+  await phone.tap('Previous ayah');
+  await expectBookmarkAtTop(phone, 281);
 });
 
 test('the bookmark follows scrolling, and follows the customer to a new phone', async ({

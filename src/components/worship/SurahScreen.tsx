@@ -59,7 +59,8 @@ export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
           key={start.listKey}
           surah={surah}
           text={textQuery.data}
-          initialAyahNumber={start.ayahNumber}
+          firstAyahNumber={start.ayahNumber}
+          onOpenAyah={openAyah}
           arabicFontSize={arabicFontSize}
         />
       ) : (

@@ -149,6 +149,8 @@ export const worship = {
     meccan: { en: 'Meccan', id: 'Makkiyah' },
     medinan: { en: 'Medinan', id: 'Madaniyah' },
     textSize: { en: 'Text size', id: 'Ukuran teks' },
+    previousAyah: { en: 'Previous ayah', id: 'Ayat sebelumnya' },
+    surahStart: { en: 'Start of surah', id: 'Awal surah' },
     goToAyah: { en: 'Go to ayah', id: 'Buka ayat' },
     ayahField: { en: 'Ayah number', id: 'Nomor ayat' },
     ayahError: {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { spacing } from '../../../theme';
-import { Button, Column, HeroCard, Text } from '../../common';
+import { Button, Column, HeroCard, Row, Text } from '../../common';
 import { formatSurahFacts } from '../utils/formatSurah';
 import { BASMALAH, findSurah, hasBasmalahHeader, type Surah, type SurahText } from '../utils/quran';
 import { saveBookmark } from '../worshipStore';
@@ -57,34 +57,73 @@ function SurahFooter({ surah }: { surah: Surah }) {
 interface AyahListProps {
   surah: Surah;
   text: SurahText;
-  initialAyahNumber: number;
+  firstAyahNumber: number;
   arabicFontSize: number;
+  onOpenAyah: (ayahNumber: number) => void;
 }
 
-/** Opens at `initialAyahNumber` and saves the first visible ayah as the bookmark. */
-export function AyahList({ surah, text, initialAyahNumber, arabicFontSize }: AyahListProps) {
-  const saveFirstAyah = ({ viewableItems }: { viewableItems: ViewToken<string>[] }) => {
-    const indexes = viewableItems.flatMap(({ index }) => index ?? []);
-    if (indexes.length > 0) {
-      saveBookmark(surah.number, Math.min(...indexes) + 1);
+function EarlierAyatLinks({
+  firstAyahNumber,
+  onOpenAyah,
+}: Pick<AyahListProps, 'firstAyahNumber' | 'onOpenAyah'>) {
+  const { t } = useTranslation();
+  return (
+    <Row justify="space-between" style={styles.links}>
+      <Button
+        variant="link"
+        icon="chevron-up"
+        label={t('worship.quran.previousAyah')}
+        onPress={() => onOpenAyah(firstAyahNumber - 1)}
+      />
+      <Button
+        variant="quiet"
+        icon="chevron-double-up"
+        label={t('worship.quran.surahStart')}
+        onPress={() => onOpenAyah(1)}
+      />
+    </Row>
+  );
+}
+
+/**
+ * Lists the surah from `firstAyahNumber` and saves the first visible ayah as the bookmark.
+ * It does not use `initialScrollIndex`, which estimates the heights of earlier rows and, on a
+ * slow device, settles several ayat away.
+ */
+export function AyahList({
+  surah,
+  text,
+  firstAyahNumber,
+  arabicFontSize,
+  onOpenAyah,
+}: AyahListProps) {
+  const ayahNumbers = text.arabic.map((_, index) => index + 1).slice(firstAyahNumber - 1);
+  const saveFirstAyah = ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
+    if (viewableItems.length > 0) {
+      saveBookmark(surah.number, Math.min(...viewableItems.map(({ item }) => item)));
     }
   };
   return (
     <FlashList
-      data={text.arabic}
-      keyExtractor={(_, index) => String(index)}
-      renderItem={({ index }) => (
+      data={ayahNumbers}
+      keyExtractor={String}
+      renderItem={({ item }) => (
         <AyahRow
           surahNumber={surah.number}
-          ayahNumber={index + 1}
+          ayahNumber={item}
           text={text}
           arabicFontSize={arabicFontSize}
         />
       )}
-      initialScrollIndex={initialAyahNumber > 1 ? initialAyahNumber - 1 : undefined}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={saveFirstAyah}
-      ListHeaderComponent={<SurahHeader surah={surah} />}
+      ListHeaderComponent={
+        firstAyahNumber === 1 ? (
+          <SurahHeader surah={surah} />
+        ) : (
+          <EarlierAyatLinks firstAyahNumber={firstAyahNumber} onOpenAyah={onOpenAyah} />
+        )
+      }
       ListFooterComponent={<SurahFooter surah={surah} />}
       contentContainerStyle={styles.content}
     />
@@ -94,5 +133,6 @@ export function AyahList({ surah, text, initialAyahNumber, arabicFontSize }: Aya
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.gutter },
   header: { paddingTop: spacing.md, paddingBottom: 0, paddingHorizontal: spacing.md },
+  links: { flexWrap: 'wrap', rowGap: 0 },
   footer: { paddingTop: spacing.xl },
 });
