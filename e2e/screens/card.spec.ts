@@ -64,3 +64,15 @@ test('an overdue bill, an issuer outage and a block', async ({ phone, bank }) =>
   await phone.expectText('The maximum is Rp3.240.000');
   await phone.capture('card/payment-other-amount');
 });
+
+test('a bill payment that the issuer has not confirmed', async ({ phone, bank }) => {
+  const customer = await openBilledCard(phone, bank);
+  await bank.setFailureMode('card_issuer', 'timeout_before_accepting');
+  await phone.tap('Pay bill');
+  await phone.tap('Continue');
+  await phone.confirmPayment(customer, 'Pay Rp2.840.000', 'Processing');
+  await phone.launch(customer);
+  await phone.tap('Sharia credit card');
+  await phone.expectText('Your last payment is still being processed');
+  await phone.capture('card/payment-pending');
+});

@@ -15,6 +15,7 @@ class PromotionDestination(StrEnum):
     WORSHIP_TAB = "worship_tab"
     TRANSFER = "transfer"
     QR_PAY = "qr_pay"
+    BILLS = "bills"
     ADD_MONEY = "add_money"
     CREDIT_CARD = "credit_card"
 

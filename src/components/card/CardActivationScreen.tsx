@@ -14,7 +14,6 @@ import {
   Introduction,
   NewPinPage,
   Screen,
-  showToast,
   TextField,
   useFormText,
 } from '../common';
@@ -92,7 +91,6 @@ export function CardActivationScreen({ navigation }: RootScreenProps<'CardActiva
       api.post('/card/activations/complete', { body }),
     async onSuccess() {
       await invalidatePath('/card');
-      showToast(t('card.activation.done'));
       navigation.popTo('CardDashboard');
     },
   });

@@ -17,10 +17,16 @@ import { BillSummary } from './components/BillSummary';
 import { CardActions } from './components/CardActions';
 import { CardFace } from './components/CardFace';
 import { CardNotices } from './components/CardNotices';
+import { useStoredCard } from './hooks/useStoredCard';
 
 export function CardDashboardScreen({ navigation }: RootScreenProps<'CardDashboard'>) {
   const { t } = useTranslation();
-  const query = useApiQuery('/card/dashboard', {}, { staleTime: 0 });
+  // The stored card shows first, so that a slow issuer does not delay the Freeze button.
+  const storedCard = useStoredCard().data?.card;
+  const placeholderData = storedCard
+    ? { card: storedCard, isIssuerAvailable: true, isOverdue: false, pendingPaymentId: null }
+    : undefined;
+  const query = useApiQuery('/card/dashboard', {}, { staleTime: 0, placeholderData });
   const dashboard = query.data;
   const card = dashboard?.card;
   const title = t('card.title');

@@ -11,6 +11,7 @@ export const DESTINATIONS: Record<
   worship_tab: { icon: 'mosque', link: { screen: 'Tabs', params: { screen: 'Worship' } } },
   transfer: { icon: 'send', link: { screen: 'Transfer' } },
   qr_pay: { icon: 'qrcode-scan', link: { screen: 'QrScanner' } },
+  bills: { icon: 'receipt-text', link: { screen: 'Bills' } },
   add_money: { icon: 'wallet-plus', link: { screen: 'AddMoney' } },
   credit_card: { icon: 'credit-card', link: { screen: 'CardDashboard' } },
 };

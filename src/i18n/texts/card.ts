@@ -4,7 +4,7 @@ export const card = {
   statuses: {
     issued: { en: 'Not activated', id: 'Belum aktif' },
     active: { en: 'Active', id: 'Aktif' },
-    freezing: { en: 'Freezing', id: 'Sedang dibekukan' },
+    freezing: { en: 'Freezing', id: 'Diproses' },
     frozen: { en: 'Frozen', id: 'Dibekukan' },
     blocked: { en: 'Blocked', id: 'Diblokir' },
   },
@@ -155,7 +155,6 @@ export const card = {
       en: 'Enter the month and year, such as 08/31.',
       id: 'Masukkan bulan dan tahun, misalnya 08/31.',
     },
-    done: { en: 'Your card is active', id: 'Kartu Anda sudah aktif' },
   },
   pin: {
     create: { en: 'Create your card PIN', id: 'Buat PIN kartu' },

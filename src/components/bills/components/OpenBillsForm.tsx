@@ -26,18 +26,16 @@ export function OpenBillsForm({ order, inquiry }: OrderFormProps) {
   );
   const selectedBills = payableBills.filter((bill) => selectedIds.includes(bill.id));
 
-  const amountFields = selectedBills
-    .filter(hasAmountField)
-    .map(
-      (bill) =>
-        [
-          getAmountFieldName(bill),
-          createRupiahField(t, {
-            minimum: bill.minimumAmount,
-            maximum: bill.maximumAmount ?? undefined,
-          }),
-        ] as const
-    );
+  const amountFields = selectedBills.filter(hasAmountField).map(
+    (bill) =>
+      [
+        getAmountFieldName(bill),
+        createRupiahField(t, {
+          minimum: bill.minimumAmount,
+          maximum: bill.maximumAmount ?? undefined,
+        }),
+      ] as const
+  );
   const { control, handleSubmit } = useForm({
     values: Object.fromEntries(
       bills
