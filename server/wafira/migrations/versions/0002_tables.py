@@ -279,6 +279,7 @@ def upgrade() -> None:
                 "worship_tab",
                 "transfer",
                 "qr_pay",
+                "bills",
                 "add_money",
                 "credit_card",
                 name="promotiondestination",

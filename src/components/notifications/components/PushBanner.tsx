@@ -33,7 +33,10 @@ export function PushBanner() {
     }
     return pushGateway.onMessage(({ notificationId }) => {
       void invalidatePath('/notifications');
-      setId(notificationId);
+      // A screen reader would speak the banner even through the lock screen.
+      if (!useSession.getState().isLocked) {
+        setId(notificationId);
+      }
     });
   }, [pushGateway, accessToken]);
 
