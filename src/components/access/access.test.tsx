@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { AppState, type AppStateStatus } from 'react-native';
 import { Refusal } from '../../../dev/api/server';
 import { useFakeDeviceLock } from '../../../dev/devices/deviceLock';
@@ -92,9 +92,9 @@ test('signing out from the lock screen erases the token and cached data', async 
   useFakeDeviceLock.setState({ mode: 'absent' });
   await renderApp({ responses: { 'DELETE /sessions/current': undefined } });
   await pressButton('Sign out');
-  await screen.findByText('Sign out of Wafira?');
+  const sheet = within(await screen.findByLabelText('Sign out of Wafira?'));
 
-  await pressButton('Sign out');
+  await act(async () => fireEvent.press(sheet.getByRole('button', { name: 'Sign out' })));
 
   await screen.findByText('Open account');
   expect(await AsyncStorage.getItem('keychain.session')).toBeNull();

@@ -3,7 +3,7 @@ from uuid import UUID
 from flask import render_template, request
 from flask.typing import ResponseReturnValue
 from wtforms import HiddenField, SelectChoice, SelectMultipleField
-from wtforms.validators import DataRequired
+from wtforms.validators import Length
 from wtforms.widgets import CheckboxInput, ListWidget
 
 from wafira.console.audit import record_audit_event
@@ -31,7 +31,8 @@ class RejectionForm(ConsoleForm):
     submission_number = HiddenField()
     steps = SelectMultipleField(
         "Items to redo",
-        [DataRequired("Choose at least one item.")],
+        # DataRequired would make a browser require every checkbox.
+        [Length(min=1, message="Choose at least one item.")],
         choices=REJECTABLE_STEPS,
         coerce=OnboardingStep,
         widget=ListWidget(prefix_label=False),

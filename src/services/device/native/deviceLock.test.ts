@@ -1,4 +1,4 @@
-import { deviceLock } from './deviceLock';
+import { installNativeModules } from '../../../../dev/testing/nativeModules';
 
 const mockManager = {
   isPasscodeAuthAvailable: jest.fn(),
@@ -8,11 +8,9 @@ const mockManager = {
   getGenericPasswordForOptions: jest.fn(),
 };
 
-jest.mock('react-native/Libraries/TurboModule/TurboModuleRegistry', () => ({
-  ...jest.requireActual('react-native/Libraries/TurboModule/TurboModuleRegistry'),
-  getEnforcing: () =>
-    new Proxy({}, { get: (_, name) => mockManager[name as keyof typeof mockManager] }),
-}));
+installNativeModules({ RNKeychainManager: { ...mockManager } });
+
+const { deviceLock } = require('./deviceLock');
 
 beforeEach(() => Object.values(mockManager).forEach((method) => method.mockReset()));
 
