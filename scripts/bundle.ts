@@ -7,7 +7,8 @@ import logins from '../dev/logins.json';
 const OUTPUT_DIRECTORY = '.cache/bundle';
 const MAX_CODE_BYTE_COUNT = 7_000_000;
 const DEVELOPMENT_PATH_PATTERN = /(^|\/)(dev|e2e)\/|node_modules\/react-(native-web|dom)\//;
-const QURAN_PATH_PATTERN = /src\/components\/worship\/.*generated\/.*(quran|surah)/i;
+// A surah's module exports its JSON, in which Arabic letters are escaped.
+const SURAH_MODULE_PATTERN = /^__d\(function\([^)]*\){\w+\.exports=[[{].*(\\u06[0-9a-f]{2}){8}/i;
 
 // The package has a compiler for these hosts only.
 const HERMESC_DIRECTORIES: Record<string, string> = {
@@ -43,12 +44,10 @@ function checkNoDevelopmentCode(bundlePath: string): void {
   }
 }
 
-/** Metro writes one module a line, so a line of Arabic escapes or verses is a Qur'an module. */
+/** Metro writes one module a line. */
 function measureCode(bundlePath: string): number {
-  const quranByteCount = listSourcePaths(bundlePath)
-    .filter((path) => QURAN_PATH_PATTERN.test(path))
-    .reduce((sum, path) => sum + statSync(path).size, 0);
-  return statSync(bundlePath).size - quranByteCount;
+  const lines = readFileSync(bundlePath, 'utf8').split('\n');
+  return Buffer.byteLength(lines.filter((line) => !SURAH_MODULE_PATTERN.test(line)).join('\n'));
 }
 
 function compileBytecode(bundlePath: string): string {

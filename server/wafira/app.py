@@ -86,6 +86,8 @@ def create_app(config: Config, clock: Clock = read_system_clock) -> OpenAPI:
     configure_logging(app, config.log_level)
     configure_database(app, config)
     configure_mail(app, config.smtp)
+    # Tokens travel in a header and are valid at once, so they need neither claim.
+    app.config.update(JWT_COOKIE_CSRF_PROTECT=False, JWT_ENCODE_NBF=False)
     JWTManager(app)
     app.before_request(RequestThrottle().count_request)
     register_error_handlers(app)

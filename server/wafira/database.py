@@ -64,5 +64,6 @@ def execute_core(
     statement: sa.Executable, parameters: Any = None
 ) -> sa.CursorResult[*tuple[Any, ...]]:
     """Run a prebuilt statement in the session's transaction, without the ORM's per-call cost."""
-    db.session.flush()
-    return db.session.connection().execute(statement, parameters)
+    session = db.session()
+    session.flush()
+    return session.connection().execute(statement, parameters)

@@ -27,3 +27,9 @@ def test_job_lag_is_the_time_past_its_interval(clock, run_jobs, read_metrics):
     clock.advance(seconds=65)
 
     assert 'wafira_job_lag_seconds{job="check_pending_payments"} 60.0' in read_metrics()
+
+
+def test_partner_latency_is_recorded(customer, read_metrics):
+    quote_qr_payment(customer)
+
+    assert 'wafira_partner_request_seconds_count{partner="qris"}' in read_metrics()

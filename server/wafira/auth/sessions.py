@@ -1,6 +1,7 @@
 """Revocable sessions. A token only names a session row, which every request checks."""
 
 from datetime import timedelta
+from functools import lru_cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -69,11 +70,17 @@ def grant_banking_scope(customer_id: UUID) -> None:
     )
 
 
-def authenticate_token(token: str) -> ActiveSession:
+@lru_cache(maxsize=20_000)
+def read_session_id(token: str) -> UUID:
+    """A token never expires, so its signature is checked once; its session is checked each time."""
     try:
-        session_id = UUID(decode_token(token)["sub"])
+        return UUID(decode_token(token)["sub"])
     except (PyJWTError, JWTExtendedException, ValueError):
         raise UnauthenticatedError("Bearer token is missing or invalid") from None
+
+
+def authenticate_token(token: str) -> ActiveSession:
+    session_id = read_session_id(token)
     row = execute_core(SELECT_SESSION, {"session_id": session_id}).one_or_none()
     now = get_current_time()
     if row is None or now - row.last_used_at >= SESSION_LIFETIME:

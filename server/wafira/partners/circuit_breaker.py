@@ -5,7 +5,8 @@ from threading import BoundedSemaphore, Lock
 
 MAX_CONSECUTIVE_FAILURE_COUNT = 5
 OPEN_DURATION = timedelta(seconds=30)
-MAX_CONCURRENT_CALL_COUNT = 8
+# Half of an API worker's threads.
+MAX_CONCURRENT_CALL_COUNT = 4
 
 
 class CircuitBreaker:

@@ -6,6 +6,7 @@ from typing import Any
 
 import httpx
 from flask import Flask, current_app
+from prometheus_client import Histogram
 
 from wafira.clock import get_current_time
 from wafira.context import get_config
@@ -16,6 +17,8 @@ logger = logging.getLogger(__name__)
 
 # Lets a burst of calls to a healthy partner queue instead of failing.
 CALL_SLOT_TIMEOUT_SECONDS = 2
+
+REQUEST_SECONDS = Histogram("wafira_partner_request_seconds", "Partner latency", ["partner"])
 
 
 @cache
@@ -45,9 +48,10 @@ def send_request(partner_name: str, method: str, url: str, **options: Any) -> ht
             f"{partner_name} has {MAX_CONCURRENT_CALL_COUNT} calls in progress"
         )
     try:
-        response = get_http_client().request(
-            method, url, timeout=get_config().partner_timeout_seconds, **options
-        )
+        with REQUEST_SECONDS.labels(partner_name).time():
+            response = get_http_client().request(
+                method, url, timeout=get_config().partner_timeout_seconds, **options
+            )
     except httpx.HTTPError as error:
         breaker.record_failure(get_current_time())
         logger.warning(
