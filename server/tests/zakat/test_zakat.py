@@ -13,7 +13,7 @@ def institution_id(app):
     return create_institution(app)
 
 
-def assess(customer, **declaration):
+def assess_zakat(customer, **declaration):
     result = customer.post("/zakat/assessments", **declaration).json
     return result["verdict"], result["amount"]
 
@@ -31,12 +31,12 @@ def assess(customer, **declaration):
     ],
 )
 def test_wealth_zakat(customer, institution_id, declaration, expected):
-    assert assess(customer, basis="wealth", **declaration) == expected
+    assert assess_zakat(customer, basis="wealth", **declaration) == expected
 
 
 def test_income_zakat_is_due_from_the_income_nisab(customer):
-    assert assess(customer, basis="income", assets=INCOME_NISAB - 1) == ("below_nisab", 0)
-    assert assess(customer, basis="income", assets=INCOME_NISAB) == ("due", 191_004)
+    assert assess_zakat(customer, basis="income", assets=INCOME_NISAB - 1) == ("below_nisab", 0)
+    assert assess_zakat(customer, basis="income", assets=INCOME_NISAB) == ("due", 191_004)
 
 
 def test_wealth_is_not_assessed_without_a_gold_price(customer):

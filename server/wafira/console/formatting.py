@@ -1,5 +1,6 @@
 """Jinja filters. The `value` macro shows any value through `format_value`."""
 
+import re
 from datetime import date, datetime
 from decimal import Decimal
 from enum import Enum
@@ -7,6 +8,7 @@ from typing import NamedTuple
 
 from wafira.clock import WIB, get_current_time
 
+ACRONYM_PATTERN = re.compile(r"\b(id|kyc|nav|nik|pin|qr|qris|sms)\b", re.IGNORECASE)
 TONES = {
     "success": {"active", "approved", "success", "paid", "open", "verified", "settled"},
     "warning": {"pending", "submitted", "frozen", "paused", "overdue"},
@@ -20,7 +22,8 @@ class Link(NamedTuple):
 
 
 def humanize_name(name: str) -> str:
-    return name.replace("_", " ").replace(".", " ").capitalize()
+    text = re.sub(r"[_.]", " ", name).capitalize()
+    return ACRONYM_PATTERN.sub(lambda match: match[0].upper(), text)
 
 
 def format_value(value: object) -> object:

@@ -8,7 +8,7 @@ import { Button, ErrorNotice, FormAmountField, Notice, QueryView, Screen } from 
 import { PaymentSheet, usePaymentFlow } from '../payment';
 import { useHajjOverview } from './hooks/useHajjOverview';
 
-const PRESET_AMOUNTS = [100_000, 500_000, 1_000_000, 5_000_000];
+const PRESET_AMOUNTS = [100_000, 500_000, 1_000_000];
 
 export function HajjDepositScreen() {
   const { t } = useTranslation();

@@ -14,7 +14,7 @@ import { DayOfMonthPicker } from './components/DayOfMonthPicker';
 import { PlanAuthorizationSheet, type PlanDraft } from './components/PlanAuthorizationSheet';
 import { useHajjOverview } from './hooks/useHajjOverview';
 
-const PRESET_AMOUNTS = [250_000, 500_000, 1_000_000];
+const PRESET_AMOUNTS = [100_000, 250_000, 500_000];
 
 export function HajjPlanScreen() {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ export const hajj = {
   },
   progressLabel: { en: 'Progress to the registration deposit', id: 'Kemajuan menuju setoran awal' },
   remaining: {
-    en: '{{remaining, rupiah}} to go to the {{target, rupiah}} registration deposit',
-    id: 'Kurang {{remaining, rupiah}} menuju setoran awal {{target, rupiah}}',
+    en: '{{percentage}}% of the {{target, rupiah}} registration deposit',
+    id: '{{percentage}}% dari setoran awal {{target, rupiah}}',
   },
   projected: { en: 'On track for {{month}}', id: 'Tercapai sekitar {{month}}' },
   reached: { en: 'You have reached the registration deposit', id: 'Setoran awal sudah terpenuhi' },

@@ -14,7 +14,8 @@ interface HajjBalanceProps {
 export function HajjBalance({ overview: { target, projectedDate }, account }: HajjBalanceProps) {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const remaining = target - account.balance;
+  const isTargetReached = account.balance >= target;
+  const percentage = Math.floor((100 * account.balance) / target);
   return (
     <>
       <HeroCard kind="worship">
@@ -29,9 +30,9 @@ export function HajjBalance({ overview: { target, projectedDate }, account }: Ha
             label={t('hajj.progressLabel')}
             tone="success"
           />
-          {remaining > 0 && (
+          {!isTargetReached && (
             <Text variant="caption" color="onHeroMuted">
-              {t('hajj.remaining', { remaining, target })}
+              {t('hajj.remaining', { percentage, target })}
             </Text>
           )}
           {!!projectedDate && (
@@ -45,7 +46,7 @@ export function HajjBalance({ overview: { target, projectedDate }, account }: Ha
           )}
         </Column>
       </HeroCard>
-      {remaining <= 0 && (
+      {isTargetReached && (
         <Notice
           tone="success"
           text={t('hajj.reached')}

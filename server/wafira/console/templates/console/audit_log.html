@@ -16,7 +16,7 @@
 </form>
 {% call(event) ui.table(['Time', 'Staff', 'Action', 'Customer', 'Details'], page.items, empty='No entries.') %}
 <td class="nowrap">{{ event.created_at | display }}</td>
-<td>{{ event.staff.full_name if event.staff else 'Server command' }}</td>
+<td class="nowrap">{{ event.staff.full_name if event.staff else 'Server command' }}</td>
 <td><strong>{{ event.action | humanize }}</strong>{% if event.subject_id %}<small>{{ event.subject_id }}</small>{% endif %}</td>
 <td>
   {% if event.customer %}
