@@ -45,7 +45,7 @@ function HajjPlanForm({ overview: { plan, minDeposit }, accounts }: HajjPlanForm
   const [sourceAccountId, setSourceAccountId] = useState(plan?.sourceAccountId);
   const sourceOptions = accounts.map(({ id, number }) => ({
     value: id,
-    label: `${t('common.accountTypes.savings')} •••• ${number.slice(-4)}`,
+    label: `${t('common.accountTypes.savings')} ••••\u00a0${number.slice(-4)}`,
   }));
   const source = sourceOptions.find(({ value }) => value === sourceAccountId) ?? sourceOptions[0];
   const { control, handleSubmit } = useForm({

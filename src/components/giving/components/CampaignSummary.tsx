@@ -27,23 +27,23 @@ export function CampaignSummary({ campaign }: { campaign: Schemas['CampaignRespo
         <IconBadge {...CAUSE_STYLES[campaign.cause]} size={48} />
         <Column isFlexible>
           <Text variant="section">{title}</Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textSecondary">
             {t(`giving.purposes.${campaign.kind}`)} · {campaign.institution.name}
           </Text>
         </Column>
       </Row>
       <Column gap="sm">
-        <Text variant="caption" color="textMuted">
+        <Text variant="caption" color="textSecondary">
           <Text variant="rowTitle">{formatRupiah(collected)}</Text>{' '}
           {t('giving.ofTarget', { target })}
         </Text>
         <ProgressBar progress={Math.min(collected / target, 1)} label={title} tone="success" />
         <Row gap="xs" justify="space-between" style={styles.facts}>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textSecondary">
             {t('giving.giftCount', { giftCount: groupThousands(campaign.donationCount) })}
           </Text>
           {!!endsOn && (
-            <Text variant="caption" color="textMuted">
+            <Text variant="caption" color="textSecondary">
               {t('giving.endsOn', { endsOn })}
             </Text>
           )}
