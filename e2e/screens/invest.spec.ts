@@ -11,7 +11,7 @@ test('every product with a history', async ({ phone, bank }) => {
   await phone.tap('Gold');
   await phone.expectText('Average cost / gram');
   await phone.capture('invest/gold');
-  await phone.findText('+0,25 gram').scrollIntoViewIfNeeded();
+  await phone.findText('+0,25 gram').evaluate((row) => row.scrollIntoView({ block: 'center' }));
   await phone.capture('invest/gold-activity');
   await phone.tap('Back');
   await phone.tap('Government sukuk');
@@ -54,15 +54,17 @@ test('the portfolio when empty, offline, loading, failing and five years old', a
   await phone.expectText('Grow your money');
   await phone.capture('invest/portfolio-empty');
 
-  await bank.callApi('/dev/gold/grams', { grams: 600 }, customer);
+  await bank.callApi('/dev/gold/grams', { grams: 600, cost: 900_000_000 }, customer);
   const points = Array.from({ length: 60 }, (_, index) => ({
-    date: new Date(Date.now() - (59 - index) * 31 * 86_400_000).toISOString().slice(0, 10),
+    date: new Date(Date.now() - (59 - index) * 31 * 86_400_000).toLocaleDateString('sv', {
+      timeZone: 'Asia/Jakarta',
+    }),
     value: Math.round(1_200_000_000 * (1 - 0.04 * Math.sin(59 - index)) * ((index + 1) / 60) ** 2),
   }));
   await page.route(/portfolio\/chart\?range=all/, (route) => route.fulfill({ json: { points } }));
   await openTab();
   await phone.tap('All');
-  await phone.expectText(/^Today$|^Yesterday$/);
+  await phone.expectText(/^Today$/);
   await phone.capture('invest/portfolio-five-years');
   await phone.setDevice({ isOnline: false });
   await phone.expectText('You are offline');

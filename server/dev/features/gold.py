@@ -58,7 +58,7 @@ def schedule_price_refresh_first(state: BlueprintSetupState) -> None:
 @blueprint.before_app_request
 def refresh_unattended_price() -> None:
     """Stand in for the scheduler, which end-to-end tests do not start."""
-    if request.path.startswith("/dev/") or "Authorization" not in request.headers:
+    if "Authorization" not in request.headers and not request.path.startswith("/console/"):
         return
     price = find_last_received_price()
     if price and get_current_time() - price.at > MAX_UNATTENDED_AGE:

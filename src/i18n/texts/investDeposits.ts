@@ -19,6 +19,8 @@ export const investDeposits = {
   minimumHint: { en: 'From {{minimum, rupiah}}.', id: 'Mulai {{minimum, rupiah}}.' },
   ratio: { en: 'Ratio (you : bank)', id: 'Nisbah (Anda : bank)' },
   indicativeRate: { en: 'Indicative rate', id: 'Indikasi imbal hasil' },
+  indicativeYearly: { en: 'Indicative, a year', id: 'Indikasi per tahun' },
+  yours: { en: 'Your deposits', id: 'Deposito Anda' },
   perYear: { en: '{{rate}} a year', id: '{{rate}} per tahun' },
   indicativeProfit: {
     en: 'Indicative monthly profit after tax',

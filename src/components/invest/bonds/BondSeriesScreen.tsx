@@ -7,7 +7,7 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import type { RootScreenProps } from '../../../navigation/types';
 import { api } from '../../../services/api';
-import { formatRupiah, groupThousands } from '../../../utils/formatNumbers';
+import { groupThousands } from '../../../utils/formatNumbers';
 import { createParsedField } from '../../../utils/formFields';
 import { parseRupiah } from '../../../utils/parseInput';
 import {
@@ -30,7 +30,7 @@ import { getIncomeRows } from '../products';
 import { getBondContract, getTermRows } from './presenters';
 import { getOfferWindowRow, type Series } from './SeriesCard';
 
-const UNIT_PRESETS = [1, 5, 10];
+const UNIT_PRESETS = [1, 5, 10, 50];
 
 /** Units are written like rupiah: whole, and perhaps with thousands separators. */
 function parseUnits(text: string, { minUnits, maxUnits }: Series): number | null {
@@ -107,7 +107,7 @@ function OrderForm({ series }: { series: Series }) {
             inputMode="numeric"
           />
           <ChipGroup
-            options={presets.map((value) => ({ value, label: formatRupiah(value * series.unit) }))}
+            options={presets.map((value) => ({ value, label: groupThousands(value) }))}
             value={typedUnits}
             onChange={(units) => setValue('units', String(units), { shouldValidate: true })}
           />

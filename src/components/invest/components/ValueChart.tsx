@@ -15,7 +15,7 @@ type ChartPoint = Schemas['ChartPoint'];
 const RANGES: ChartRange[] = ['1m', '3m', '1y', 'all'];
 const CHART_HEIGHT = 140;
 // The space that the library keeps around its plot for axis labels, which are hidden here.
-const PLOT_INSET = 18;
+const PLOT_INSETS = { left: 10, right: 18 };
 
 interface ChartStyleProps {
   /** Names the value for screen readers. */
@@ -87,7 +87,7 @@ function Plot({
           data={data}
           xKey="index"
           series={[{ yKey: 'value', color: colors[tone], strokeWidth: 2.5 }]}
-          width={width - 2 * (spacing.gutter - PLOT_INSET)}
+          width={width - 2 * spacing.gutter + PLOT_INSETS.left + PLOT_INSETS.right}
           height={CHART_HEIGHT}
           yDomain={[lowest - margin, highest + margin / 3]}
           theme={{ background: invisible, plotBackground: invisible, axis: invisible }}
@@ -132,4 +132,6 @@ function Plot({
   );
 }
 
-const styles = StyleSheet.create({ plot: { marginHorizontal: -PLOT_INSET } });
+const styles = StyleSheet.create({
+  plot: { marginLeft: -PLOT_INSETS.left, marginRight: -PLOT_INSETS.right },
+});

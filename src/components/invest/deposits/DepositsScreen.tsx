@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { usePagedQuery } from '../../../hooks/useApiQuery';
 import type { RootScreenProps } from '../../../navigation/types';
 import { formatRupiah } from '../../../utils/formatNumbers';
-import { Button, ListRow, PagedList, Screen } from '../../common';
+import { Button, Column, ListRow, PagedList, Screen, SectionHeader } from '../../common';
 import { PRODUCT_STYLES } from '../products';
+import { RatioTable } from './RatioTable';
 
 export function DepositsScreen({ navigation }: RootScreenProps<'Deposits'>) {
   const { t } = useTranslation();
@@ -22,6 +23,12 @@ export function DepositsScreen({ navigation }: RootScreenProps<'Deposits'>) {
     >
       <PagedList
         query={query}
+        ListHeaderComponent={
+          <Column gap="lg">
+            <RatioTable />
+            <SectionHeader title={t('invest.deposits.yours')} />
+          </Column>
+        }
         renderItem={({ item }) => (
           <ListRow
             icon={PRODUCT_STYLES.deposits.icon}

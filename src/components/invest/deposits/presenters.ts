@@ -15,12 +15,13 @@ export function getDepositContract(t: TFunction): Contract {
   };
 }
 
-function getRatioRow(ratio: string, t: TFunction): DetailItem {
+export function formatRatio(ratio: string): string {
   const percent = Number(ratio) * 100;
-  return {
-    label: t('invest.deposits.ratio'),
-    value: `${formatDecimal(percent, 2)} : ${formatDecimal(100 - percent, 2)}`,
-  };
+  return `${formatDecimal(percent, 2)} : ${formatDecimal(100 - percent, 2)}`;
+}
+
+function getRatioRow(ratio: string, t: TFunction): DetailItem {
+  return { label: t('invest.deposits.ratio'), value: formatRatio(ratio) };
 }
 
 export function getTermRows({ ratio, maturityDate, estimate }: Terms, t: TFunction): DetailItem[] {

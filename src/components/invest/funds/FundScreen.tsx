@@ -80,7 +80,7 @@ function FundSummary({ fund }: { fund: Fund }) {
   );
   return (
     <Column gap="lg">
-      <Column>
+      <Column gap="xs">
         <Text color="textMuted">{t('invest.funds.navOn', { date: fund.navDate })}</Text>
         <Text variant="amount" maxFontSizeMultiplier={1.3}>
           {formatNav(fund.nav)}
@@ -172,7 +172,7 @@ function OrderRow({ order }: { order: Schemas['FundOrderResponse'] }) {
     <ListRow
       icon={side === 'purchase' ? 'plus' : 'minus'}
       title={title}
-      subtitle={`${formatDate(tradeDate)} · ${unitsText} × ${formatNav(nav)}`}
+      subtitle={`${formatDate(tradeDate)} · ${formatNav(nav)}\n${unitsText}`}
       value={value}
     />
   );

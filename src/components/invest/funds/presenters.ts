@@ -2,11 +2,12 @@ import type { TFunction } from 'i18next';
 import type { AppFeature } from '../../../types/feature';
 import type { Contract } from '../../../types/presentation';
 import { formatDate } from '../../../utils/formatDates';
-import { formatDecimal, formatRate } from '../../../utils/formatNumbers';
+import { formatDecimal, formatRate, groupThousands } from '../../../utils/formatNumbers';
 import { PRODUCT_STYLES } from '../products';
 
 export function formatNav(nav: string | number): string {
-  return `Rp${formatDecimal(nav, 2)}`;
+  const [whole = '', fraction] = Number(nav).toFixed(2).split('.');
+  return `Rp${groupThousands(whole)},${fraction}`;
 }
 
 export function formatReturn(rate: string): string {

@@ -95,7 +95,7 @@ function HoldingSummary({ holding }: { holding: Schemas['GoldHoldingResponse'] }
             </Text>
             <Text color="textSecondary">{t('invest.gold.worth', { value: holding.value })}</Text>
           </Column>
-          <GainPill gain={holding.value - holding.cost} cost={holding.cost} />
+          <GainPill gain={holding.value - holding.cost} cost={holding.cost} isOnHero />
         </Column>
       </HeroCard>
       {Number(holding.grams) > 0 && (
