@@ -17,7 +17,7 @@ export const investDeposits = {
     withdrawn: { en: 'Withdrawn early', id: 'Dicairkan lebih awal' },
   },
   minimumHint: { en: 'From {{minimum, rupiah}}.', id: 'Mulai {{minimum, rupiah}}.' },
-  ratio: { en: 'Ratio (you : bank)', id: 'Nisbah (Anda : bank)' },
+  ratio: { en: 'Ratio (you\u00a0:\u00a0bank)', id: 'Nisbah (Anda\u00a0:\u00a0bank)' },
   indicativeRate: { en: 'Indicative rate', id: 'Indikasi imbal hasil' },
   indicativeYearly: { en: 'Indicative, a year', id: 'Indikasi per tahun' },
   yours: { en: 'Your deposits', id: 'Deposito Anda' },
