@@ -45,9 +45,10 @@ export const financingApplications = {
   form: {
     submit: { en: 'Submit application', id: 'Kirim pengajuan' },
     grams: { en: 'Weight in grams', id: 'Berat dalam gram' },
+    minimum: { en: 'Minimum', id: 'Minimal' },
     minimumDownPayment: {
-      en: 'At least {{rate}}. Leave it empty to pay the minimum.',
-      id: 'Minimal {{rate}}. Kosongkan untuk membayar uang muka minimal.',
+      en: 'Leave it empty to pay the minimum of {{rate}}.',
+      id: 'Kosongkan untuk membayar minimal {{rate}}.',
     },
     amount: { en: 'Amount needed', id: 'Dana yang dibutuhkan' },
     amountRange: {
@@ -77,13 +78,13 @@ export const financingApplications = {
     choiceRequired: { en: 'Choose one.', id: 'Pilih salah satu.' },
     income: { en: 'Net monthly income', id: 'Penghasilan bersih per bulan' },
     incomeExceeded: {
-      en: 'Above {{rate}} of your income, counting your other instalments. The most is {{maximum, rupiah}} a month: choose less or a longer tenor.',
-      id: 'Melebihi {{rate}} penghasilan, termasuk angsuran Anda yang lain. Maksimal {{maximum, rupiah}} per bulan: kurangi nominal atau perpanjang jangka waktu.',
+      en: 'All your instalments must fit in {{rate}} of your income. The most is {{maximum, rupiah}} a month.',
+      id: 'Total angsuran dibatasi {{rate}} penghasilan. Maksimal {{maximum, rupiah}} per bulan.',
     },
     document: { en: 'Income document', id: 'Bukti penghasilan' },
     documentHint: {
-      en: 'A payslip or bank statement: PDF, JPG or PNG, up to 10 MB.',
-      id: 'Slip gaji atau rekening koran: PDF, JPG, atau PNG, maksimal 10 MB.',
+      en: 'A payslip or bank statement. PDF or photo, up to 10\u00a0MB.',
+      id: 'Slip gaji atau rekening koran. PDF atau foto, maks. 10\u00a0MB.',
     },
     documentRequired: { en: 'Add your income document.', id: 'Lampirkan bukti penghasilan Anda.' },
     documentUploaded: { en: 'Uploaded', id: 'Terunggah' },

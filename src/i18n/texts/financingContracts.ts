@@ -80,6 +80,7 @@ export const financingContracts = {
     automaticInstalment: { en: 'Instalment by automatic debit', id: 'Angsuran autodebit' },
     settlement: { en: 'Early settlement', id: 'Pelunasan lebih awal' },
     dealer: { en: 'Vehicle sale', id: 'Penjualan kendaraan' },
+    paidNow: { en: 'Paid now', id: 'Dibayar sekarang' },
     buyer: { en: 'Buyer', id: 'Pembeli' },
     discount: { en: 'Margin waived', id: 'Potongan margin' },
     remainingAfter: { en: 'Remaining afterwards', id: 'Sisa setelah ini' },

@@ -22,6 +22,10 @@ export const financingPawns = {
     id: 'Perlu {{missingCount}} angsuran lagi untuk mencapai 80%',
   },
   overduePlan: { en: 'Pay the overdue instalment first', id: 'Bayar dulu angsuran yang terlambat' },
+  planRule: {
+    en: 'Once 80% is paid and nothing is overdue, a pawn settles the rest of the plan and pays you the difference in cash.',
+    id: 'Setelah 80% lunas dan tanpa tunggakan, gadai akan melunasi sisa cicilan dan selisihnya Anda terima tunai.',
+  },
   borrowLess: { en: 'Borrow less than the maximum', id: 'Pinjam kurang dari maksimal' },
   loanHint: {
     en: 'The storage fee stays the same whatever you borrow.',

@@ -73,13 +73,11 @@ def describe_sale(sale: PawnSaleDetails) -> LocalizedText:
                 "biaya tambahan."
             ),
         )
-    returned, surplus = format_grams(sale.returned_grams), format_rupiah(sale.surplus)
+    returned = format_grams(sale.returned_grams)
+    surplus = f" + {format_rupiah(sale.surplus)}" if sale.surplus else ""
     return LocalizedText(
-        en=f"We sold {sold} to settle your pawn. {returned} and {surplus} were returned to you.",
-        id=(
-            f"{sold} emas dijual untuk melunasi gadai. {returned} dan {surplus} sudah "
-            "dikembalikan kepada Anda."
-        ),
+        en=f"We sold {sold} to settle your pawn. Returned to you: {returned}{surplus}.",
+        id=f"{sold} emas dijual untuk melunasi gadai. Dikembalikan: {returned}{surplus}.",
     )
 
 

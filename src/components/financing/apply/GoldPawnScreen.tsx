@@ -14,6 +14,7 @@ import {
   CheckboxRow,
   FormAmountField,
   FormTextField,
+  Notice,
   Screen,
   SegmentedTabs,
   Skeleton,
@@ -149,6 +150,9 @@ function GoldPawnForm({
         onChange={setSource}
       />
       {isPlan ? planCards : holdingField}
+      {isPlan && plans.length > 0 && !hasCollateral && (
+        <Notice text={t('financing.pawns.planRule')} />
+      )}
       {hasCollateral && (
         <CheckboxRow
           label={t('financing.pawns.borrowLess')}

@@ -11,7 +11,7 @@ export const contractPresenters: AppFeature['presenters'] = {
     label: t('financing.contracts.payments.downPayment'),
     title: getProductTitle(terms.product, terms.grams, t),
     rows: getInstalmentRows(terms, t),
-    amountRows: createRupiahRow(t('financing.terms.downPayment'), terms.downPayment),
+    amountRows: createRupiahRow(t('financing.contracts.payments.paidNow'), terms.downPayment),
     contract: getInstalmentAgreement(terms, t),
     warning: isDownPaymentRaised ? t('financing.contracts.payments.downPaymentRaised') : undefined,
     actionLabel: t('financing.contracts.payments.signAndPay', { total }),

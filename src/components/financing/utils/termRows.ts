@@ -14,6 +14,8 @@ export function createGramsRow(label: string, grams: string | null): DetailItem[
 }
 
 export function getInstalmentRows(terms: InstalmentTerms, t: TFunction): DetailItem[] {
+  const hasRemainder = terms.lastAmount !== terms.monthlyAmount;
+  const equalCount = terms.tenorMonths - (hasRemainder ? 1 : 0);
   const marginKey = terms.contractType === 'ijarah' ? 'serviceFee' : 'margin';
   return [
     ...(terms.dealerName ? [{ label: t('financing.terms.dealer'), value: terms.dealerName }] : []),
@@ -28,12 +30,9 @@ export function getInstalmentRows(terms: InstalmentTerms, t: TFunction): DetailI
     ...createRupiahRow(t('financing.terms.total'), terms.total),
     {
       label: t('financing.terms.monthlyAmount'),
-      value: `${terms.tenorMonths} × ${formatRupiah(terms.monthlyAmount)}`,
+      value: `${equalCount} × ${formatRupiah(terms.monthlyAmount)}`,
     },
-    ...createRupiahRow(
-      t('financing.terms.lastAmount'),
-      terms.lastAmount === terms.monthlyAmount ? null : terms.lastAmount
-    ),
+    ...createRupiahRow(t('financing.terms.lastAmount'), hasRemainder ? terms.lastAmount : null),
     { label: t('financing.terms.firstDueDate'), value: formatDate(terms.firstDueDate) },
   ];
 }

@@ -37,7 +37,7 @@ export function DownPaymentField<Values extends FieldValues, Output>({
     <FormAmountField
       {...fieldProps}
       label={t('financing.terms.downPayment')}
-      placeholder={rate}
+      placeholder={t('financing.applications.form.minimum')}
       hint={t('financing.applications.form.minimumDownPayment', { rate })}
     />
   );

@@ -18,14 +18,11 @@
 
     {% if documents %}
     {% call ui.card('Income') %}
-    {{ ui.details([('Net monthly income', order.monthly_income | rupiah)]) }}
-    {% if income_check %}
-    {{ ui.details([
-      ('Existing instalments a month', income_check.existing_monthly_amount | rupiah),
-      ('Most this instalment may be', income_check.max_monthly_amount | rupiah),
-      ('Within the income rule', income_check.is_within_limit),
-    ]) }}
-    {% endif %}
+    {{ ui.details([('Net monthly income', order.monthly_income | rupiah)] + ([
+      ('Other instalments', income_check.existing_monthly_amount | rupiah),
+      ('Instalment allowed', income_check.max_monthly_amount | rupiah),
+      ('Within the rule', income_check.is_within_limit),
+    ] if income_check else [])) }}
     <div class="documents">{% for arguments in documents %}{{ ui.document(*arguments) }}{% endfor %}</div>
     {% endcall %}
     {% endif %}
