@@ -17,11 +17,11 @@ MULTIPURPOSE_ORDER = {
 PAWN_ORDER = {"product": "gold_pawn", "grams": "10"}
 
 
-def simulate(customer, order, **changes):
+def simulate_order(customer, order, **changes):
     return customer.post("/financing/simulations", order=order | changes)
 
 
-def submit(customer, order, **changes):
+def submit_order(customer, order, **changes):
     document_id = upload_document(customer).json["id"] if "monthlyIncome" in order else None
     return customer.post(
         "/financing/applications", order=order | changes, incomeDocumentId=document_id
@@ -29,7 +29,7 @@ def submit(customer, order, **changes):
 
 
 def submit_and_approve(customer, order, **changes):
-    response = submit(customer, order, **changes)
+    response = submit_order(customer, order, **changes)
     assert response.status_code == 200, response.json
     with customer.app.app_context():
         approve_application(response.json["id"])
@@ -41,21 +41,21 @@ def quote_acceptance(customer, application_id):
     return customer.create_quote("/financing/acceptances/quotes", applicationId=application_id)
 
 
-def pay(customer, path, **body):
+def quote_and_pay(customer, path, **body):
     response = customer.pay_quote(customer.create_quote(path, **body))
     assert response.status_code == 200, response.json
     return response.json
 
 
-def sign(customer, order, **changes):
+def sign_contract(customer, order, **changes):
     application_id = submit_and_approve(customer, order, **changes)
-    pay(customer, "/financing/acceptances/quotes", applicationId=application_id)
+    quote_and_pay(customer, "/financing/acceptances/quotes", applicationId=application_id)
     return application_id
 
 
 def pawn_ten_grams(customer, **changes):
     give_gold(customer, 10)
-    return sign(customer, PAWN_ORDER, **changes)
+    return sign_contract(customer, PAWN_ORDER, **changes)
 
 
 def give_plan(customer, paid_count, overdue_count=0):
@@ -89,6 +89,12 @@ def get_contract(customer, contract_id):
 
 def get_pawn(customer, pawn_id):
     return customer.get(f"/financing/pawns/{pawn_id}").json
+
+
+def get_debt(customer, pawn_id):
+    pawn = get_pawn(customer, pawn_id)
+    assert sum(line["amount"] for line in pawn["statement"]) == pawn["summary"]["debt"]["total"]
+    return pawn["summary"]["debt"]
 
 
 def get_grams(customer):

@@ -16,10 +16,10 @@ from tests.financing.helpers import (
     pawn_ten_grams,
     quote_acceptance,
     save_settings,
-    sign,
-    simulate,
-    submit,
+    sign_contract,
+    simulate_order,
     submit_and_approve,
+    submit_order,
 )
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.console import StaffClient, list_audit_events
@@ -31,7 +31,7 @@ from wafira.financing.settings import MultipurposeSettings
 
 
 def test_simulation_shows_the_schedule_and_the_margin(customer):
-    simulation = simulate(customer, GOLD_INSTALMENT_ORDER).json
+    simulation = simulate_order(customer, GOLD_INSTALMENT_ORDER).json
 
     assert (simulation["terms"]["downPayment"], simulation["terms"]["margin"]) == (
         4_200_000,
@@ -53,20 +53,22 @@ def test_simulation_shows_the_schedule_and_the_margin(customer):
     ],
 )
 def test_order_outside_the_rules_is_refused(customer, changes, expected_code):
-    assert submit(customer, GOLD_INSTALMENT_ORDER, **changes).json["code"] == expected_code
+    assert submit_order(customer, GOLD_INSTALMENT_ORDER, **changes).json["code"] == expected_code
 
 
 @pytest.mark.parametrize(("income", "is_within_limit"), [(2_750_000, True), (2_749_999, False)])
 def test_simulation_applies_the_income_rule(customer, income, is_within_limit):
-    income_check = simulate(customer, MULTIPURPOSE_ORDER, monthlyIncome=income).json["incomeCheck"]
+    income_check = simulate_order(customer, MULTIPURPOSE_ORDER, monthlyIncome=income).json[
+        "incomeCheck"
+    ]
 
     assert income_check["isWithinLimit"] is is_within_limit
 
 
 def test_existing_instalments_count_towards_the_income_rule(customer):
-    sign(customer, GOLD_INSTALMENT_ORDER)
+    sign_contract(customer, GOLD_INSTALMENT_ORDER)
 
-    refusal = submit(customer, MULTIPURPOSE_ORDER, monthlyIncome=5_000_000).json
+    refusal = submit_order(customer, MULTIPURPOSE_ORDER, monthlyIncome=5_000_000).json
 
     assert (refusal["code"], refusal["details"]) == ("INCOME_LIMIT_EXCEEDED", {"maximum": 474_000})
 
@@ -74,7 +76,7 @@ def test_existing_instalments_count_towards_the_income_rule(customer):
 def test_acceptance_checks_the_income_rule_again(customer):
     application_id = submit_and_approve(customer, MULTIPURPOSE_ORDER, monthlyIncome=5_000_000)
     quote = quote_acceptance(customer, application_id)
-    sign(customer, GOLD_INSTALMENT_ORDER)
+    sign_contract(customer, GOLD_INSTALMENT_ORDER)
 
     assert customer.pay_quote(quote).json["code"] == "INCOME_LIMIT_EXCEEDED"
 
@@ -94,7 +96,7 @@ def test_another_customers_income_document_is_not_found(customer, create_custome
 
 
 def test_every_status_is_on_the_timeline_and_notified(app, customer):
-    application_id = submit(customer, MULTIPURPOSE_ORDER).json["id"]
+    application_id = submit_order(customer, MULTIPURPOSE_ORDER).json["id"]
     reviewer = StaffClient(app, "reviewer")
     reviewer.post(f"/console/financing/{application_id}/start")
     reviewer.post(f"/console/financing/{application_id}/approve")
@@ -106,17 +108,17 @@ def test_every_status_is_on_the_timeline_and_notified(app, customer):
 
 
 def test_rejected_application_shows_its_reason_and_can_be_resubmitted(app, customer):
-    application_id = submit(customer, GOLD_INSTALMENT_ORDER).json["id"]
+    application_id = submit_order(customer, GOLD_INSTALMENT_ORDER).json["id"]
     StaffClient(app, "reviewer").post(f"/console/financing/{application_id}", reason="Too soon")
 
     application = get_application(customer, application_id)
 
     assert (application["status"], application["reason"]) == ("rejected", "Too soon")
-    assert submit(customer, application["order"]).json["status"] == "submitted"
+    assert submit_order(customer, application["order"]).json["status"] == "submitted"
 
 
 def test_unapproved_application_cannot_be_accepted(customer):
-    application_id = submit(customer, MULTIPURPOSE_ORDER).json["id"]
+    application_id = submit_order(customer, MULTIPURPOSE_ORDER).json["id"]
 
     response = customer.post("/financing/acceptances/quotes", applicationId=application_id)
 
@@ -135,7 +137,7 @@ def test_approval_cannot_be_accepted_after_seven_days(customer, clock):
 @pytest.mark.parametrize("ending", ["rejected", "cancelled", "expired"])
 def test_reserved_grams_are_released(app, customer, clock, run_jobs, ending):
     give_gold(customer, 12)
-    application_id = submit(customer, PAWN_ORDER).json["id"]
+    application_id = submit_order(customer, PAWN_ORDER).json["id"]
     assert get_grams(customer) == (2, 10, 0)
 
     if ending == "rejected":
@@ -152,7 +154,7 @@ def test_reserved_grams_are_released(app, customer, clock, run_jobs, ending):
 
 
 def test_disbursed_application_cannot_be_cancelled(customer):
-    application_id = sign(customer, MULTIPURPOSE_ORDER)
+    application_id = sign_contract(customer, MULTIPURPOSE_ORDER)
 
     assert (
         customer.post(f"/financing/applications/{application_id}/cancellation").status_code == 409
@@ -160,7 +162,7 @@ def test_disbursed_application_cannot_be_cancelled(customer):
 
 
 def test_two_approvals_approve_once(app, customer):
-    path = f"/console/financing/{submit(customer, MULTIPURPOSE_ORDER).json['id']}/approve"
+    path = f"/console/financing/{submit_order(customer, MULTIPURPOSE_ORDER).json['id']}/approve"
     reviewers = [StaffClient(app, "reviewer") for _ in range(2)]
 
     run_concurrently([lambda reviewer=reviewer: reviewer.post(path) for reviewer in reviewers])
@@ -201,12 +203,12 @@ def test_acceptance_without_the_down_payment_signs_nothing(customer, create_cust
 
 
 def test_margin_change_leaves_a_signed_contract_alone(app, customer):
-    contract_id = sign(customer, MULTIPURPOSE_ORDER)
+    contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
     expected_contract = get_contract(customer, contract_id)
 
     save_settings(app, MultipurposeSettings(annual_margin_rate=Decimal("0.2")))
 
-    assert simulate(customer, MULTIPURPOSE_ORDER).json["terms"]["margin"] == 2_400_000
+    assert simulate_order(customer, MULTIPURPOSE_ORDER).json["terms"]["margin"] == 2_400_000
     assert get_contract(customer, contract_id) == expected_contract
 
 
@@ -220,7 +222,7 @@ def test_margin_change_expires_an_unsigned_quote(app, customer):
 def test_vehicle_financing_pays_the_dealer_and_not_the_customer(app, customer):
     order = create_vehicle_order(app)
 
-    sign(customer, order)
+    sign_contract(customer, order)
 
     assert customer.get_balance() == 44_000_000
     with app.app_context():
@@ -228,7 +230,7 @@ def test_vehicle_financing_pays_the_dealer_and_not_the_customer(app, customer):
 
 
 def test_unknown_dealer_is_refused(app, customer):
-    response = submit(customer, create_vehicle_order(app), dealerId=str(uuid4()))
+    response = submit_order(customer, create_vehicle_order(app), dealerId=str(uuid4()))
 
     assert response.json["code"] == "DEALER_UNAVAILABLE"
 
@@ -261,7 +263,7 @@ def test_another_customers_records_are_not_found(customer, create_customer):
         stranger.post("/financing/settlements/quotes", contractId=plan_id),
         stranger.post("/financing/instalments/quotes", contractId=plan_id, number=49),
         stranger.delete(f"/financing/contracts/{plan_id}/automatic-debit"),
-        submit(stranger, {"product": "gold_pawn", "planId": plan_id}),
+        submit_order(stranger, {"product": "gold_pawn", "planId": plan_id}),
     ]
 
     assert count_outcomes(responses) == {"NOT_FOUND": len(responses)}

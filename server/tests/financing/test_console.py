@@ -6,14 +6,14 @@ from tests.financing.helpers import (
     get_application,
     give_plan,
     pawn_ten_grams,
-    submit,
+    submit_order,
 )
 from tests.support.console import StaffClient
 
 
 def test_review_shows_the_income_document_and_obligations(app, customer):
     give_plan(customer, 48)
-    application_id = submit(customer, create_vehicle_order(app)).json["id"]
+    application_id = submit_order(customer, create_vehicle_order(app)).json["id"]
 
     page = StaffClient(app, "reviewer").get(f"/console/financing/{application_id}").text
 
@@ -25,14 +25,14 @@ def test_review_shows_the_pledged_plan(app, customer):
     order = {"product": "gold_pawn", "planId": give_plan(customer, 48)}
 
     page = StaffClient(app, "reviewer").get(
-        f"/console/financing/{submit(customer, order).json['id']}"
+        f"/console/financing/{submit_order(customer, order).json['id']}"
     )
 
     assert "48 of 60" in page.text
 
 
 def test_rejection_needs_a_reason(app, customer):
-    application_id = submit(customer, MULTIPURPOSE_ORDER).json["id"]
+    application_id = submit_order(customer, MULTIPURPOSE_ORDER).json["id"]
 
     StaffClient(app, "reviewer").post(f"/console/financing/{application_id}", reason=" ")
 
@@ -40,7 +40,7 @@ def test_rejection_needs_a_reason(app, customer):
 
 
 def test_cancelled_application_leaves_the_queue(app, customer):
-    application_id = submit(customer, MULTIPURPOSE_ORDER).json["id"]
+    application_id = submit_order(customer, MULTIPURPOSE_ORDER).json["id"]
     reviewer = StaffClient(app, "reviewer")
     assert application_id in reviewer.get("/console/").text
 

@@ -5,8 +5,8 @@ from tests.financing.helpers import (
     get_grams,
     give_plan,
     list_notification_texts,
-    pay,
-    sign,
+    quote_and_pay,
+    sign_contract,
 )
 from tests.support.concurrency import run_concurrently
 
@@ -30,7 +30,7 @@ def test_gold_joins_the_holding_with_the_last_instalment(customer):
     plan_id = give_plan(customer, 59)
     assert get_grams(customer) == (0, 0, 0)
 
-    pay(customer, INSTALMENT_QUOTES, contractId=plan_id, number=60)
+    quote_and_pay(customer, INSTALMENT_QUOTES, contractId=plan_id, number=60)
 
     summary = get_contract(customer, plan_id)["summary"]
     assert (summary["status"], summary["remainingAmount"]) == ("paid_off", 0)
@@ -38,8 +38,8 @@ def test_gold_joins_the_holding_with_the_last_instalment(customer):
 
 
 def test_instalment_is_payable_only_once_its_month_has_begun(customer):
-    contract_id = sign(customer, MULTIPURPOSE_ORDER)
-    pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)
+    contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
+    quote_and_pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)
 
     response = customer.post(INSTALMENT_QUOTES, contractId=contract_id, number=2)
 
@@ -48,19 +48,22 @@ def test_instalment_is_payable_only_once_its_month_has_begun(customer):
 
 
 def test_overdue_instalment_has_no_late_fee(customer, advance_days):
-    contract_id = sign(customer, MULTIPURPOSE_ORDER)
+    contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
     advance_days(41)
 
     assert get_contract(customer, contract_id)["summary"]["overdueDayCount"] == 10
-    assert pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)["total"] == 1_100_000
+    assert (
+        quote_and_pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)["total"]
+        == 1_100_000
+    )
 
 
 def test_early_settlement_waives_the_margin_of_months_not_elapsed(customer, advance_days):
-    contract_id = sign(customer, MULTIPURPOSE_ORDER)
+    contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
     advance_days(31)
-    pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)
+    quote_and_pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)
 
-    payment = pay(customer, SETTLEMENT_QUOTES, contractId=contract_id)
+    payment = quote_and_pay(customer, SETTLEMENT_QUOTES, contractId=contract_id)
 
     assert payment["details"]["settlement"] == {
         "remainingAmount": 12_100_000,
@@ -71,22 +74,22 @@ def test_early_settlement_waives_the_margin_of_months_not_elapsed(customer, adva
 
 
 def test_settlement_quote_expires_when_an_instalment_is_paid(customer):
-    contract_id = sign(customer, GOLD_INSTALMENT_ORDER)
+    contract_id = sign_contract(customer, GOLD_INSTALMENT_ORDER)
     quote = customer.create_quote(SETTLEMENT_QUOTES, contractId=contract_id)
-    pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)
+    quote_and_pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)
 
     assert customer.pay_quote(quote).json["code"] == "QUOTE_EXPIRED"
 
 
 def test_automatic_debit_needs_the_pin(customer):
-    contract_id = sign(customer, MULTIPURPOSE_ORDER)
+    contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
 
     assert authorize_debit(customer, contract_id, pin="135790").json["code"] == "PIN_INCORRECT"
     assert get_contract(customer, contract_id)["debitAccountId"] is None
 
 
 def test_automatic_debit_waits_for_the_due_date(customer, advance_days, run_jobs):
-    contract_id = sign(customer, MULTIPURPOSE_ORDER)
+    contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
     authorize_debit(customer, contract_id)
     paid_counts = []
 
@@ -99,7 +102,7 @@ def test_automatic_debit_waits_for_the_due_date(customer, advance_days, run_jobs
 
 
 def test_automatic_debit_catches_up_to_the_payoff(customer, advance_days, run_jobs):
-    contract_id = sign(customer, MULTIPURPOSE_ORDER)
+    contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
     authorize_debit(customer, contract_id)
     advance_days(400)
 
@@ -110,7 +113,7 @@ def test_automatic_debit_catches_up_to_the_payoff(customer, advance_days, run_jo
 
 
 def test_stopped_automatic_debit_takes_nothing(customer, advance_days, run_jobs):
-    contract_id = sign(customer, MULTIPURPOSE_ORDER)
+    contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
     authorize_debit(customer, contract_id)
     customer.delete(f"/financing/contracts/{contract_id}/automatic-debit")
     advance_days(31)
@@ -129,14 +132,14 @@ def test_failed_debit_is_notified_once_and_retried(customer, create_customer, cl
         clock.advance(days=1)
     assert sum("could not debit" in text for text in list_notification_texts(debtor)) == 1
 
-    sign(debtor, MULTIPURPOSE_ORDER)
+    sign_contract(debtor, MULTIPURPOSE_ORDER)
     run_jobs("debit_due_instalments")
 
     assert get_paid_count(debtor, plan_id) == 11
 
 
 def test_manual_and_automatic_payment_debit_once(customer, advance_days, run_jobs):
-    contract_id = sign(customer, MULTIPURPOSE_ORDER)
+    contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
     authorize_debit(customer, contract_id)
     advance_days(31)
     quote = customer.create_quote(INSTALMENT_QUOTES, contractId=contract_id, number=1)
@@ -153,7 +156,7 @@ def test_manual_and_automatic_payment_debit_once(customer, advance_days, run_job
 
 
 def test_instalment_is_announced_before_and_after_its_due_date(customer, advance_days, run_jobs):
-    sign(customer, MULTIPURPOSE_ORDER)
+    sign_contract(customer, MULTIPURPOSE_ORDER)
 
     for day_count in (27, 1, 1, 3, 1):
         advance_days(day_count)

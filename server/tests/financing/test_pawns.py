@@ -8,39 +8,29 @@ from tests.financing.helpers import (
     PAWN_ORDER,
     get_application,
     get_contract,
+    get_debt,
     get_grams,
     get_pawn,
     give_plan,
-    order_sale,
     pawn_ten_grams,
-    pay,
     quote_acceptance,
+    quote_and_pay,
     save_settings,
-    sign,
-    simulate,
-    submit,
+    sign_contract,
+    simulate_order,
     submit_and_approve,
+    submit_order,
 )
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.gold import give_gold, set_gold_price
 from wafira.clock import get_business_date
 from wafira.database import db
-from wafira.financing.pawns.notices import send_pawn_notices
 from wafira.financing.settings import PawnSettings
 from wafira.financing.terms import GoldInstalmentOrder
-
-REPAYMENT_QUOTES = "/financing/pawn-repayments/quotes"
-RENEWAL_QUOTES = "/financing/pawn-renewals/quotes"
 
 
 def create_plan_order(plan_id):
     return {"product": "gold_pawn", "planId": plan_id}
-
-
-def get_debt(customer, pawn_id):
-    pawn = get_pawn(customer, pawn_id)
-    assert sum(line["amount"] for line in pawn["statement"]) == pawn["summary"]["debt"]["total"]
-    return pawn["summary"]["debt"]
 
 
 def test_pawn_of_ten_grams_pays_out_and_pledges(customer):
@@ -66,7 +56,7 @@ def test_pawn_of_a_plan_with_three_million_to_settle(app, customer):
         )
         db.session.commit()
 
-    terms = get_pawn(customer, sign(customer, create_plan_order(plan_id)))["terms"]
+    terms = get_pawn(customer, sign_contract(customer, create_plan_order(plan_id)))["terms"]
 
     assert (terms["planSettlement"], terms["netCash"]) == (3_000_000, 13_975_000)
     assert [payment["total"] for payment in customer.list_payments()] == [13_975_000]
@@ -117,11 +107,13 @@ def test_fee_change_leaves_a_signed_pawn_alone(app, customer, advance_days):
 def test_pawn_outside_the_rules_is_refused(customer, changes, expected_code):
     give_gold(customer, 10)
 
-    assert submit(customer, PAWN_ORDER, **changes).json["code"] == expected_code
+    assert submit_order(customer, PAWN_ORDER, **changes).json["code"] == expected_code
 
 
 def test_loan_must_leave_cash_after_settling_the_plan(customer):
-    response = simulate(customer, create_plan_order(give_plan(customer, 48)), loanAmount=2_000_000)
+    response = simulate_order(
+        customer, create_plan_order(give_plan(customer, 48)), loanAmount=2_000_000
+    )
 
     assert response.json["code"] == "AMOUNT_BELOW_MINIMUM"
 
@@ -131,13 +123,13 @@ def test_plan_under_eighty_percent_or_overdue_is_not_eligible(customer, paid_cou
     plan_id = give_plan(customer, paid_count, overdue_count)
 
     assert customer.get("/financing/collateral").json["plans"][0]["isEligible"] is False
-    assert submit(customer, create_plan_order(plan_id)).json["code"] == "PLAN_NOT_ELIGIBLE"
+    assert submit_order(customer, create_plan_order(plan_id)).json["code"] == "PLAN_NOT_ELIGIBLE"
 
 
 def test_contract_without_gold_is_not_collateral(customer):
-    order = create_plan_order(sign(customer, MULTIPURPOSE_ORDER))
+    order = create_plan_order(sign_contract(customer, MULTIPURPOSE_ORDER))
 
-    assert submit(customer, order).json["code"] == "PLAN_NOT_ELIGIBLE"
+    assert submit_order(customer, order).json["code"] == "PLAN_NOT_ELIGIBLE"
 
 
 def test_gold_pawned_and_sold_at_once_goes_one_way(customer):
@@ -145,7 +137,7 @@ def test_gold_pawned_and_sold_at_once_goes_one_way(customer):
     sale_quote = customer.create_quote("/gold/quotes", side="sell", grams="10")
 
     responses = run_concurrently(
-        [lambda: submit(customer, PAWN_ORDER), lambda: customer.pay_quote(sale_quote)]
+        [lambda: submit_order(customer, PAWN_ORDER), lambda: customer.pay_quote(sale_quote)]
     )
 
     assert count_outcomes(responses) == {"OK": 1, "INSUFFICIENT_GOLD": 1}
@@ -154,16 +146,16 @@ def test_gold_pawned_and_sold_at_once_goes_one_way(customer):
 def test_plan_cannot_be_submitted_twice_at_once(customer):
     order = create_plan_order(give_plan(customer, 48))
 
-    responses = run_concurrently([lambda: submit(customer, order)] * 2)
+    responses = run_concurrently([lambda: submit_order(customer, order)] * 2)
 
     assert count_outcomes(responses) == {"OK": 1, "APPLICATION_ALREADY_OPEN": 1}
 
 
 def test_pawned_plan_cannot_be_pawned_again(customer):
     order = create_plan_order(give_plan(customer, 48))
-    sign(customer, order)
+    sign_contract(customer, order)
 
-    assert submit(customer, order).json["code"] == "FINANCING_CLOSED"
+    assert submit_order(customer, order).json["code"] == "FINANCING_CLOSED"
 
 
 def test_instalment_paid_before_acceptance_changes_the_settlement(customer):
@@ -171,7 +163,9 @@ def test_instalment_paid_before_acceptance_changes_the_settlement(customer):
     application_id = submit_and_approve(customer, create_plan_order(plan_id))
     old_quote = quote_acceptance(customer, application_id)
 
-    instalment = pay(customer, "/financing/instalments/quotes", contractId=plan_id, number=49)
+    instalment = quote_and_pay(
+        customer, "/financing/instalments/quotes", contractId=plan_id, number=49
+    )
 
     assert customer.pay_quote(old_quote).json["code"] == "QUOTE_EXPIRED"
     assert (
@@ -184,7 +178,7 @@ def test_paying_off_a_plan_cancels_its_pawn_application(customer):
     plan_id = give_plan(customer, 48)
     application_id = submit_and_approve(customer, create_plan_order(plan_id))
 
-    pay(customer, "/financing/settlements/quotes", contractId=plan_id)
+    quote_and_pay(customer, "/financing/settlements/quotes", contractId=plan_id)
 
     assert get_application(customer, application_id)["status"] == "cancelled"
     assert get_grams(customer) == (10, 0, 0)
@@ -196,147 +190,3 @@ def test_acceptance_lowers_the_loan_when_gold_has_fallen(app, customer):
     set_gold_price(app, 1_900_000)
 
     assert quote_acceptance(customer, application_id)["details"]["terms"]["loan"] == 16_150_000
-
-
-def test_part_payment_pays_the_fee_first(customer, advance_days):
-    pawn_id = pawn_ten_grams(customer)
-    advance_days(20)
-
-    pay(customer, REPAYMENT_QUOTES, pawnId=pawn_id, amount=1_000_000)
-
-    assert get_debt(customer, pawn_id) == {
-        "principal": 16_240_000,
-        "storageFee": 0,
-        "total": 16_240_000,
-    }
-    assert get_grams(customer) == (0, 0, 10)
-
-
-def test_payment_above_the_debt_is_refused(customer):
-    response = customer.post(REPAYMENT_QUOTES, pawnId=pawn_ten_grams(customer), amount=17_120_001)
-
-    assert response.json["details"] == {"maximum": 17_120_000}
-
-
-def test_redemption_returns_the_gold_and_stops_the_fee(customer, advance_days):
-    pawn_id = pawn_ten_grams(customer)
-    advance_days(120)
-
-    payment = pay(customer, REPAYMENT_QUOTES, pawnId=pawn_id)
-    advance_days(30)
-
-    assert (payment["total"], get_debt(customer, pawn_id)["total"]) == (17_960_000, 0)
-    assert get_grams(customer) == (10, 0, 0)
-
-
-def test_redemption_quote_expires_when_a_new_period_starts(customer, clock):
-    pawn_id = pawn_ten_grams(customer)
-    clock.advance(days=15, hours=13, minutes=59)
-    quote = customer.create_quote(REPAYMENT_QUOTES, pawnId=pawn_id)
-    clock.advance(minutes=1)
-
-    assert customer.pay_quote(quote).json["code"] == "QUOTE_EXPIRED"
-
-
-def test_renewal_opens_thirty_days_before_the_due_date(app, customer, advance_days):
-    pawn_id = pawn_ten_grams(customer)
-    advance_days(89)
-    set_gold_price(app)
-
-    assert customer.post(RENEWAL_QUOTES, pawnId=pawn_id).json["details"] == {
-        "renewableFrom": "2027-04-12"
-    }
-
-
-def test_renewal_charges_no_day_twice(app, customer, advance_days):
-    pawn_id = pawn_ten_grams(customer)
-    advance_days(110)
-    set_gold_price(app)
-
-    payment = pay(customer, RENEWAL_QUOTES, pawnId=pawn_id)
-
-    pawn = get_pawn(customer, pawn_id)
-    assert (payment["total"], get_debt(customer, pawn_id)["total"]) == (985_000, 17_000_000)
-    assert (pawn["nextFeeDate"], pawn["summary"]["dueDate"]) == ("2027-05-13", "2027-09-09")
-
-
-def test_renewal_repays_the_excess_loan_when_gold_has_fallen(app, customer, advance_days):
-    pawn_id = pawn_ten_grams(customer)
-    advance_days(120)
-    set_gold_price(app, 1_800_000)
-
-    payment = pay(customer, RENEWAL_QUOTES, pawnId=pawn_id)
-    advance_days(1)
-
-    assert payment["details"]["principalPart"] == 1_700_000
-    assert get_debt(customer, pawn_id) == {
-        "principal": 15_300_000,
-        "storageFee": 108_000,
-        "total": 15_408_000,
-    }
-
-
-def test_notices_go_14_7_and_1_days_before_and_the_day_after(
-    customer, advance_days, run_jobs, list_messages
-):
-    pawn_ten_grams(customer)
-    advance_days(104)
-    notice_days = []
-
-    for day in range(105, 124):
-        advance_days(1)
-        run_jobs("send_pawn_notices")
-        notice_days += [day] * (len(list_messages(customer.phone)) - len(notice_days))
-
-    assert notice_days == [106, 113, 119, 121]
-
-
-def test_gold_is_not_sold_during_the_grace_period(app, customer, advance_days, run_jobs):
-    pawn_id = pawn_ten_grams(customer)
-    advance_days(134)
-    run_jobs("send_pawn_notices")
-
-    assert "grace period has not ended" in order_sale(app, pawn_id).text
-    assert get_grams(customer) == (0, 0, 10)
-
-
-def test_gold_is_not_sold_before_the_notice_is_sent(app, customer, advance_days):
-    pawn_id = pawn_ten_grams(customer)
-    advance_days(135)
-    with app.app_context():
-        # The notice is stored, but no worker delivers it.
-        send_pawn_notices()
-
-    assert "notice has not been sent" in order_sale(app, pawn_id).text
-    assert get_grams(customer) == (0, 0, 10)
-
-
-def test_sale_takes_only_the_grams_needed_and_returns_the_rest_once(
-    app, customer, advance_days, run_jobs
-):
-    pawn_id = pawn_ten_grams(customer)
-    advance_days(135)
-    run_jobs("send_pawn_notices")
-
-    for _ in range(2):
-        order_sale(app, pawn_id, sell_per_gram=2_100_000)
-
-    assert get_grams(customer) == (Decimal("1.3904"), 0, 0)
-    assert customer.get_balance() == 66_975_000 + 160
-    assert get_debt(customer, pawn_id)["total"] == 0
-
-
-def test_shortfall_stays_owed_without_further_fees(app, customer, advance_days, run_jobs):
-    pawn_id = pawn_ten_grams(customer)
-    advance_days(135)
-    run_jobs("send_pawn_notices")
-    order_sale(app, pawn_id, sell_per_gram=1_700_000)
-    advance_days(30)
-
-    payment = pay(customer, REPAYMENT_QUOTES, pawnId=pawn_id)
-
-    assert (payment["total"], get_pawn(customer, pawn_id)["summary"]["status"]) == (
-        1_080_000,
-        "sold",
-    )
-    assert get_grams(customer) == (0, 0, 0)

@@ -7,6 +7,7 @@ import { Card, ListRow, QueryView, Screen, SectionHeader, Skeleton, SkeletonRows
 import { ApplicationRow } from './applications/components/ApplicationRow';
 import { FinancingRow } from './components/FinancingRow';
 import { PawnPromotion } from './components/PawnPromotion';
+import { useCatalog } from './hooks/useCatalog';
 import type { Catalog } from './types';
 import { FORM_SCREENS, PRODUCT_STYLES } from './utils/products';
 
@@ -42,7 +43,7 @@ function ProductList({ catalog }: { catalog: Catalog }) {
 export function FinancingScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const catalogQuery = useApiQuery('/financing/catalog', {}, { isPersisted: true });
+  const catalogQuery = useCatalog();
   const applications = useApiQuery('/financing/applications', { query: { isOpen: true } }).data
     ?.items;
   const financings = useApiQuery(

@@ -81,6 +81,10 @@ export const financingPawns = {
     en: 'We sold {{soldGrams, grams}} of {{grams, grams}}. Any gold or money left over was returned to you.',
     id: 'Kami menjual {{soldGrams, grams}} dari {{grams, grams}}. Sisa emas dan dana, bila ada, sudah dikembalikan.',
   },
+  shortfall: {
+    en: 'We sold all {{grams, grams}}, which did not cover the debt. No further fee is charged.',
+    id: 'Seluruh {{grams, grams}} sudah dijual, tetapi belum menutup utang. Tidak ada biaya tambahan lagi.',
+  },
   redeem: { en: 'Redeem gold', id: 'Tebus emas' },
   payDebt: { en: 'Pay the rest', id: 'Lunasi sisa utang' },
   payPart: { en: 'Pay part', id: 'Bayar sebagian' },

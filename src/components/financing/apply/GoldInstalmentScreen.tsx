@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useApiQuery } from '../../../hooks/useApiQuery';
 import type { RootScreenProps } from '../../../navigation/types';
 import { createGramsField } from '../../../utils/formFields';
 import { ChipGroup, Column, FormTextField } from '../../common';
+import { useCatalog } from '../hooks/useCatalog';
 import type { Catalog } from '../types';
 import { FormLoader, type ApplicationFormProps } from './components/FormLoader';
 import { DownPaymentField, TenorField } from './components/InstalmentFields';
@@ -18,14 +18,14 @@ import {
 } from './fields';
 import { useSubmission } from './hooks/useSubmission';
 
-const GRAM_PRESETS = ['1', '5', '10', '25', '50'];
+const GRAM_PRESETS = ['1', '5', '10', '25'];
 
 export function GoldInstalmentScreen({ route }: RootScreenProps<'GoldInstalment'>) {
   return (
     <FormLoader
       product="gold_instalment"
       applicationId={route.params?.applicationId}
-      optionsQuery={useApiQuery('/financing/catalog', {})}
+      optionsQuery={useCatalog()}
       Form={GoldInstalmentForm}
     />
   );

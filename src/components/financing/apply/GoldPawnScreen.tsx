@@ -4,10 +4,12 @@ import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import type { RootScreenProps } from '../../../navigation/types';
 import type { Schemas } from '../../../services/api';
+import { spacing } from '../../../theme';
 import { createGramsField } from '../../../utils/formFields';
 import {
   Button,
@@ -106,6 +108,7 @@ function GoldPawnForm({
         <Button
           variant="link"
           label={t('financing.pawns.useAll')}
+          style={styles.useAll}
           onPress={() => setValue('grams', toGramsText(freeGrams), { shouldValidate: true })}
         />
       }
@@ -183,3 +186,5 @@ function GoldPawnForm({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ useAll: { paddingHorizontal: spacing.md } });

@@ -2,10 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useApiQuery } from '../../../hooks/useApiQuery';
 import type { RootScreenProps } from '../../../navigation/types';
 import { createRupiahField } from '../../../utils/formFields';
 import { FormAmountField, Notice, SegmentedTabs } from '../../common';
+import { useCatalog } from '../hooks/useCatalog';
 import type { Catalog } from '../types';
 import { FormLoader, type ApplicationFormProps } from './components/FormLoader';
 import { IncomeDocumentField } from './components/IncomeDocumentField';
@@ -27,7 +27,7 @@ export function VehicleScreen({ route }: RootScreenProps<'VehicleFinancing'>) {
     <FormLoader
       product="vehicle"
       applicationId={route.params?.applicationId}
-      optionsQuery={useApiQuery('/financing/catalog', {})}
+      optionsQuery={useCatalog()}
       Form={VehicleForm}
     />
   );

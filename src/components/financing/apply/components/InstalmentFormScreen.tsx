@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBackHandler } from '../../../../hooks/useBackHandler';
 import { formatRate, formatRupiah } from '../../../../utils/formatNumbers';
 import { Card, Column, Notice, Row, Screen, SectionHeader, Text } from '../../../common';
 import { PhotoCapture } from '../../../onboarding';
@@ -10,7 +11,6 @@ import type { IncomeDocument } from '../hooks/useIncomeDocument';
 import { useSimulation } from '../hooks/useSimulation';
 import type { Submission } from '../hooks/useSubmission';
 import { SubmitAction } from './SubmitAction';
-import { useBackHandler } from '../../../../hooks/useBackHandler';
 
 interface InstalmentFormScreenProps {
   product: Product;

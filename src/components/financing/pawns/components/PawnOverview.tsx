@@ -72,7 +72,7 @@ export function PawnOverview({ pawn }: { pawn: Pawn }) {
       )}
       <Notice
         title={title}
-        text={t('financing.pawns.sold', { grams, soldGrams: pawn.soldGrams })}
+        text={t(`financing.pawns.${status}`, { grams, soldGrams: pawn.soldGrams })}
       />
     </>
   );
