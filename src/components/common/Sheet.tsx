@@ -3,10 +3,12 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackHandler } from '../../hooks/useBackHandler';
 import { radii, spacing, useTheme } from '../../theme';
@@ -29,8 +31,19 @@ export function Sheet(props: SheetProps) {
   return useIsFocused() ? <PresentedSheet {...props} /> : null;
 }
 
-function PresentedSheet({ title, isBusy, onClose, children }: SheetProps) {
+// The library's own background and handle announce themselves, in English, as sliders.
+function SheetBackground({ style }: BottomSheetBackgroundProps) {
   const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function SheetHandle() {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.textMuted }]} />;
+}
+
+function PresentedSheet({ title, isBusy, onClose, children }: SheetProps) {
+  const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
@@ -53,10 +66,12 @@ function PresentedSheet({ title, isBusy, onClose, children }: SheetProps) {
         appearsOnIndex={0}
         disappearsOnIndex={-1}
         opacity={0.7}
+        accessibilityLabel={t('common.sheet.dismiss')}
+        accessibilityHint=""
         pressBehavior={isBusy ? 0 : 'close'}
       />
     ),
-    [isBusy]
+    [isBusy, t]
   );
 
   return (
@@ -69,16 +84,17 @@ function PresentedSheet({ title, isBusy, onClose, children }: SheetProps) {
       topInset={insets.top + spacing.xl}
       accessible={false}
       accessibilityRole="none"
+      accessibilityLabel={null}
       backdropComponent={renderBackdrop}
-      backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-      handleIndicatorStyle={[styles.handle, { backgroundColor: colors.textMuted }]}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
     >
       <BottomSheetScrollView>
         <Column
           gap="lg"
           role="dialog"
           aria-modal
-          aria-label={title}
+          aria-label={title ?? t('common.sheet.name')}
           onAccessibilityEscape={isBusy ? undefined : onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.gutter }]}
         >
@@ -95,7 +111,14 @@ function PresentedSheet({ title, isBusy, onClose, children }: SheetProps) {
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: radii.hero, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
-  handle: { width: 36, opacity: 0.5 },
+  background: { borderTopLeftRadius: radii.hero, borderTopRightRadius: radii.hero },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: 10,
+    borderRadius: 2,
+    opacity: 0.5,
+  },
   content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
 });

@@ -31,6 +31,10 @@ export const common = {
       id: 'Tutup aplikasi lain yang memakai kamera, lalu coba lagi.',
     },
   },
+  sheet: {
+    name: { en: 'Dialog', id: 'Dialog' },
+    dismiss: { en: 'Dismiss dialog', id: 'Tutup dialog' },
+  },
   tabs: {
     Home: { en: 'Home', id: 'Beranda' },
     Invest: { en: 'Invest', id: 'Investasi' },
