@@ -1,7 +1,9 @@
 import { captureConsole, expect, test } from '../support';
+import { openConsole } from '../support/console';
 import {
   APPLICANT,
   createPin,
+  openReview,
   sendPhoto,
   sendSelfies,
   verifyContacts,
@@ -28,7 +30,7 @@ test('onboarding: denied camera, failed upload, invalid data and leaving', async
   await phone.expectText('Enter 16 digits');
   await phone.capture('onboarding/personal-data-invalid');
   await phone.tap('Close');
-  await phone.expectText('Continue later?');
+  await phone.expectText('Leave the application?');
   await phone.capture('onboarding/leave');
 });
 
@@ -65,9 +67,7 @@ test('Profile, its pages and the freeze link', async ({ phone, bank }) => {
 
   await phone.tap('Change PIN');
   await phone.capture('profile/change-pin');
-  await phone.enterPin(customer.pin);
-  await createPin(phone, '975310');
-  await phone.expectText('Your PIN was changed');
+  await phone.tap('Back');
 
   await phone.tap('Change mobile number');
   await phone.fill('Mobile number', '0813-7777-0001');
@@ -75,9 +75,16 @@ test('Profile, its pages and the freeze link', async ({ phone, bank }) => {
   await phone.tap('Continue');
   await phone.expectText('To change to');
   await phone.capture('profile/change-phone-pin');
-  await phone.enterPin('975310');
+  await phone.tap('Forgot PIN');
+  await phone.expectText('Set a new PIN');
+  await phone.tap('Back');
+  await phone.enterPin(customer.pin);
   await phone.enterOtp('+6281377770001');
   await phone.expectText('0813 7777 0001');
+  await phone.tap('Change PIN');
+  await phone.enterPin(customer.pin);
+  await createPin(phone, '975310');
+  await phone.expectText('Your PIN was changed');
 
   const findFreezeUrl = async () =>
     /http\S+/.exec((await bank.listMessages(customer.phone)).join(' '))?.[0];
@@ -88,4 +95,28 @@ test('Profile, its pages and the freeze link', async ({ phone, bank }) => {
   await freezePage.getByRole('button').click();
   await captureConsole(freezePage, 'freeze-link-used');
   await phone.expectText('You were signed out');
+  const consolePage = await openConsole(phone.page, bank, 'reviewer');
+  await openReview(consolePage, customer.fullName);
+  await captureConsole(consolePage, 'freeze-link-review');
+});
+
+test('a forgotten PIN during sign-in', async ({ phone, bank }) => {
+  const customer = await bank.createCustomer();
+  const verifyPhoneAndEmail = async () => {
+    await phone.fill('Mobile number', customer.phone);
+    await phone.tap('Send code');
+    await phone.enterOtp(customer.phone);
+    await phone.enterOtp(customer.email);
+  };
+  await phone.launch();
+  await phone.tap('Sign in');
+  await verifyPhoneAndEmail();
+  await phone.tap('Forgot PIN');
+  await phone.capture('access/forgot-pin-signed-out');
+  await verifyPhoneAndEmail();
+  await phone.fill('ID number (NIK)', customer.nationalId);
+  await phone.fill('Date of birth', '17/08/1990');
+  await phone.tap('Continue');
+  await createPin(phone, '975310');
+  await phone.expectText('Recent transactions');
 });

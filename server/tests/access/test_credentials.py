@@ -101,3 +101,13 @@ def test_freeze_link_expires_after_seven_days(client, clock, freeze_path):
     clock.advance(days=7)
 
     assert client.post(freeze_path).status_code == 404
+
+
+def test_used_freeze_link_is_queued_until_staff_resolve_it(client, customer, freeze_path, reviewer):
+    client.post(freeze_path)
+    path = re.search(r"/console/freeze-links/[\w-]+", reviewer.get("/console/queue").text)[0]
+    assert customer.phone in reviewer.get(path).text
+
+    reviewer.post(path, resolution="The owner confirmed the change")
+
+    assert path not in reviewer.get("/console/queue").text

@@ -31,7 +31,7 @@ CONTACT_CHANGE = "contact_change"
 def record_credential_change(customer: Customer, title: LocalizedText) -> None:
     """Start the cap and send a freeze link. Call it while the old contacts are still on file."""
     start_security_cap(customer)
-    url, cap = create_freeze_url(customer.id), format_rupiah(SECURITY_CAP)
+    url, cap = create_freeze_url(customer), format_rupiah(SECURITY_CAP)
     body = LocalizedText(
         en=f"{title.en}. Payments are capped at {cap} for 24 hours. "
         f"If this was not you, freeze your accounts: {url}",

@@ -10,6 +10,7 @@ from wafira.database import Base, CreatedAt, PrimaryKey
 from wafira.documents.evidence import IdentityEvidence
 
 REVIEW_KIND = "recovery"
+FREEZE_REVIEW_KIND = "freeze_link"
 
 
 class RecoveryStatus(StrEnum):
@@ -44,7 +45,13 @@ class Recovery(IdentityEvidence, Base):
 class FreezeLink(Base):
     __tablename__ = "freeze_links"
 
-    token_hash: Mapped[str] = mapped_column(primary_key=True)
+    id: Mapped[PrimaryKey]
+    created_at: Mapped[CreatedAt]
+    token_hash: Mapped[str] = mapped_column(unique=True)
     customer_id: Mapped[CustomerId]
-    expires_at: Mapped[datetime]
+    # The contacts that the link was sent to.
+    phone: Mapped[str]
+    email: Mapped[str | None]
     used_at: Mapped[datetime | None]
+    # What staff found when they followed up its use.
+    resolution: Mapped[str | None]

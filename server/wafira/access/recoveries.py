@@ -142,8 +142,8 @@ def submit_recovery(body: RecoverySubmissionRequest) -> None:
         title=LocalizedText(en="Request to change your contacts", id="Permintaan ganti kontak"),
         body=LocalizedText(
             en="Someone asked to replace your phone number or e-mail. If this was not you, "
-            "change your PIN and tell us under Help.",
+            "change your PIN and contact the bank.",
             id="Ada permintaan mengganti nomor ponsel atau e-mail Anda. Jika bukan Anda, "
-            "ubah PIN dan laporkan lewat Bantuan.",
+            "ubah PIN dan hubungi bank.",
         ),
     )

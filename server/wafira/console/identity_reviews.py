@@ -1,4 +1,4 @@
-"""What the onboarding and recovery review pages share."""
+"""What the review pages for onboarding and access share."""
 
 from uuid import UUID
 

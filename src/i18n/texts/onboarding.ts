@@ -156,7 +156,7 @@ export const onboarding = {
     pin: { en: 'PIN', id: 'PIN' },
   },
   leave: {
-    title: { en: 'Continue later?', id: 'Lanjutkan nanti?' },
+    title: { en: 'Leave the application?', id: 'Keluar dari pengajuan?' },
     text: {
       en: 'The steps you finished are saved. Come back with the same number and e-mail, on any phone.',
       id: 'Langkah yang sudah selesai tersimpan. Lanjutkan dengan nomor dan e-mail yang sama, dari ponsel mana pun.',

@@ -14,8 +14,8 @@ export const profile = {
     id: 'Akad tabungan, disetujui {{date, date}}',
   },
   correctionHint: {
-    en: 'These details follow your ID card. If something is wrong, tell us under Help.',
-    id: 'Data ini mengikuti KTP Anda. Jika ada yang keliru, sampaikan lewat Bantuan.',
+    en: 'These details follow your ID card. If something is wrong, contact the bank.',
+    id: 'Data ini mengikuti KTP Anda. Jika ada yang keliru, hubungi bank.',
   },
   device: {
     title: { en: 'Signed-in device', id: 'Perangkat aktif' },

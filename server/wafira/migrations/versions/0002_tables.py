@@ -623,14 +623,19 @@ def upgrade() -> None:
     )
     op.create_table(
         "freeze_links",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("token_hash", sa.Text(), nullable=False),
         sa.Column("customer_id", sa.Uuid(), nullable=False),
-        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("phone", sa.Text(), nullable=False),
+        sa.Column("email", sa.Text(), nullable=True),
         sa.Column("used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("resolution", sa.Text(), nullable=True),
         sa.ForeignKeyConstraint(
             ["customer_id"], ["customers.id"], name=op.f("fk_freeze_links_customer_id")
         ),
-        sa.PrimaryKeyConstraint("token_hash", name=op.f("pk_freeze_links")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_freeze_links")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_freeze_links_token_hash")),
     )
     op.create_table(
         "fund_navs",

@@ -4,12 +4,14 @@ import { usePhotoOutput } from 'react-native-vision-camera';
 import type { PhotoCameraHandle } from '../photoCamera';
 import { PhotoCamera } from './PhotoCamera';
 
+const mockFilePath = '/cache/1.jpg';
+
 jest.mock('react-native-vision-camera', () => ({
   Camera: 'Camera',
   CommonResolutions: {},
   useCameraDevice: (position: string) => (position === 'front' ? { position } : undefined),
   usePhotoOutput: jest.fn(() => ({
-    capturePhotoToFile: async () => ({ filePath: '/cache/1.jpg' }),
+    capturePhotoToFile: async () => ({ filePath: mockFilePath }),
   })),
 }));
 
@@ -25,7 +27,7 @@ test('a photo is a JPEG with a file URI', async () => {
   const { ref } = renderCamera('front');
 
   expect(await ref.current?.takePhoto()).toMatchObject({
-    uri: 'file:///cache/1.jpg',
+    uri: `file://${mockFilePath}`,
     mimeType: 'image/jpeg',
   });
   expect(usePhotoOutput).toHaveBeenCalledWith(expect.objectContaining({ containerFormat: 'jpeg' }));

@@ -24,11 +24,11 @@
       {% elif link.used_at and is_english %}
         <h1>Your accounts were frozen</h1>
         <p>No money can leave them until the bank reopens them, and every phone was signed out.</p>
-        <p>To get your access back, open Wafira, choose Sign in, then "Lost your number or e-mail?". Once signed in, ask us under Help to reopen your accounts.</p>
+        <p>To get your access back, open Wafira, choose Sign in, then "Lost your number or e-mail?". Our staff have been told, and will reopen your accounts once they have confirmed it is you.</p>
       {% elif link.used_at %}
         <h1>Rekening Anda telah dibekukan</h1>
         <p>Dana tidak bisa keluar sampai bank membukanya kembali, dan semua ponsel telah dikeluarkan.</p>
-        <p>Untuk memulihkan akses, buka Wafira, pilih Masuk, lalu "Nomor atau e-mail hilang?". Setelah masuk, minta pembukaan rekening lewat Bantuan.</p>
+        <p>Untuk memulihkan akses, buka Wafira, pilih Masuk, lalu "Nomor atau e-mail hilang?". Petugas kami sudah menerima laporan ini dan akan membuka rekening setelah memastikan identitas Anda.</p>
       {% elif is_english %}
         <h1>Freeze your accounts?</h1>
         <p>Do this if you did not make the change that we told you about. No money can leave until the bank reopens them. We never ask for your PIN or a code here.</p>
