@@ -179,3 +179,13 @@ def test_requester_gets_three_pin_attempts_a_day(prepare_recovery, verifier, cus
     response = verifier.post("/recoveries/submit", prepare_recovery(customer), pin="000001")
 
     assert response.json["code"] == "RATE_LIMITED"
+
+
+def test_earlier_number_identifies_the_owner_after_a_takeover(verifier, verification, customer):
+    change = customer.post("/contact-changes", pin=customer.pin, phone="+6281399990001").json
+    token = verifier.verify_step(change)["token"]
+    assert customer.post("/contact-changes/complete", verificationToken=token).status_code == 204
+
+    response = verifier.post("/recoveries/identity", verification, **describe_identity(customer))
+
+    assert response.status_code == 200

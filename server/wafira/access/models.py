@@ -48,7 +48,7 @@ class FreezeLink(Base):
     id: Mapped[PrimaryKey]
     created_at: Mapped[CreatedAt]
     token_hash: Mapped[str] = mapped_column(unique=True)
-    customer_id: Mapped[CustomerId]
+    customer_id: Mapped[CustomerId] = mapped_column(index=True)
     # The contacts that the link was sent to.
     phone: Mapped[str]
     email: Mapped[str | None]

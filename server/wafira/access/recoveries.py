@@ -8,7 +8,7 @@ from flask import request
 
 from wafira.access.credentials import find_releasable_holder
 from wafira.access.errors import ContactUnchangedError
-from wafira.access.models import REVIEW_KIND, Recovery, RecoveryStatus
+from wafira.access.models import REVIEW_KIND, FreezeLink, Recovery, RecoveryStatus
 from wafira.access.pin_resets import has_identity
 from wafira.access.schemas import (
     RecoveryDocumentForm,
@@ -23,7 +23,6 @@ from wafira.auth.schemas import VerificationResponse
 from wafira.auth.sign_in import (
     CLIENT_ADDRESS_ATTEMPT_LIMIT,
     create_verification,
-    find_customer_by_phone,
 )
 from wafira.auth.verifications import lock_completed_verification, start_verification
 from wafira.clock import get_current_time
@@ -63,11 +62,21 @@ def has_matching_card(customer: Customer, body: RecoveryIdentityRequest) -> bool
     return (body.account_number, body.card_last_digits) in {tuple(row) for row in accounts}
 
 
+def has_registered_phone(customer: Customer, phone: str) -> bool:
+    """An earlier number counts, since after a takeover the owner does not know the current one."""
+    earlier_phones = sa.select(FreezeLink.phone).where(FreezeLink.customer_id == customer.id)
+    return phone in {customer.phone, *db.session.scalars(earlier_phones)}
+
+
 def find_claimed_customer(body: RecoveryIdentityRequest) -> Customer:
-    customer = find_customer_by_phone(body.registered_phone)
+    customer = db.session.scalar(
+        sa.select(Customer).where(
+            Customer.national_id == body.national_id, Customer.kyc_status == KycStatus.APPROVED
+        )
+    )
     if (
         customer
-        and customer.kyc_status is KycStatus.APPROVED
+        and has_registered_phone(customer, body.registered_phone)
         and has_identity(customer, body)
         and (list_verified_documents(customer.id) or has_matching_card(customer, body))
     ):

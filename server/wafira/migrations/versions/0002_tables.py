@@ -637,6 +637,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_freeze_links")),
         sa.UniqueConstraint("token_hash", name=op.f("uq_freeze_links_token_hash")),
     )
+    op.create_index(
+        op.f("ix_freeze_links_customer_id"), "freeze_links", ["customer_id"], unique=False
+    )
     op.create_table(
         "fund_navs",
         sa.Column("fund_id", sa.Uuid(), nullable=False),
