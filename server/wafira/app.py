@@ -1,9 +1,9 @@
 """The application factory."""
 
-from collections.abc import Sequence
+from collections.abc import Hashable, Sequence
 from pathlib import Path
 
-from flask import Response
+from flask import Response, request
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from flask_openapi3 import Info, OpenAPI  # type: ignore[attr-defined]
@@ -11,9 +11,11 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 
 from wafira.api.error_responses import ErrorResponse, raise_invalid_request, register_error_handlers
 from wafira.api.throttle import RequestThrottle
+from wafira.auth.sessions import read_session_id
 from wafira.clock import Clock, get_current_time, read_system_clock
 from wafira.config import Config
 from wafira.database import db, to_sqlalchemy_url
+from wafira.errors import UnauthenticatedError
 from wafira.feature import Feature
 from wafira.features import FEATURES
 from wafira.jobs import create_celery
@@ -21,13 +23,24 @@ from wafira.logs import configure_logging
 from wafira.partners import snap_inbound
 from wafira.partners.mail import configure_mail
 from wafira.payments.handlers import register_payment_handlers
+from wafira.rate_limits import get_client_address
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+
+
+def get_client_key() -> Hashable:
+    """Only a signed token is a key, since a client can send a new unsigned one each time."""
+    try:
+        return read_session_id(request.headers.get("Authorization", "").removeprefix("Bearer "))
+    except UnauthenticatedError:
+        return get_client_address()
 
 
 def add_response_headers(response: Response) -> Response:
     response.headers.setdefault("Cache-Control", "no-store")
     response.headers["X-Content-Type-Options"] = "nosniff"
+    if request.is_secure:
+        response.headers["Strict-Transport-Security"] = "max-age=31536000; includeSubDomains"
     # The app corrects its countdowns by this, since a phone's clock can be wrong.
     response.headers["X-Server-Time"] = get_current_time().isoformat(timespec="milliseconds")
     return response
@@ -89,7 +102,7 @@ def create_app(config: Config, clock: Clock = read_system_clock) -> OpenAPI:
     # Tokens travel in a header and are valid at once, so they need neither claim.
     app.config.update(JWT_COOKIE_CSRF_PROTECT=False, JWT_ENCODE_NBF=False)
     JWTManager(app)
-    app.before_request(RequestThrottle().count_request)
+    app.before_request(RequestThrottle(get_client_key).count_request)
     register_error_handlers(app)
     app.after_request(add_response_headers)
     app.register_blueprint(snap_inbound.blueprint)

@@ -2,8 +2,10 @@
 
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from ipaddress import IPv6Address, IPv6Network
 
 import sqlalchemy as sa
+from flask import request
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -26,6 +28,15 @@ class RateLimit:
     name: str
     max_request_count: int
     window: timedelta
+
+
+def get_client_address() -> str | None:
+    """Return an IPv6 address as its /64 network, since one client can use any address in it."""
+    try:
+        address = IPv6Address(request.remote_addr)
+    except ValueError:
+        return request.remote_addr
+    return str(address.ipv4_mapped or IPv6Network((address, 64), strict=False))
 
 
 def enforce_rate_limit(limit: RateLimit, subject: object) -> None:

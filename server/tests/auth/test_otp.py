@@ -60,3 +60,15 @@ def test_job_delivers_a_code_that_the_gateway_refused(
     run_jobs("deliver_due_otps")
 
     assert verify_otp(verification, PHONE)["step"] == "verified"
+
+
+def test_code_of_an_earlier_address_does_not_verify_the_current_one(client, clock, verify_otp):
+    body = {"phone": PHONE, "email": "first@example.com", "deviceId": "first-device-0000"}
+    verification = verify_otp(client.post("/onboarding/verifications", json=body).json, PHONE)
+    clock.advance(seconds=-1)
+    client.post(
+        "/otp/send",
+        json={"verificationToken": verification["token"], "email": "second@example.com"},
+    )
+
+    assert verify_otp(verification, "first@example.com")["code"] == "OTP_INCORRECT"

@@ -2,9 +2,8 @@
 
 import time
 from collections import Counter
+from collections.abc import Callable, Hashable
 from datetime import timedelta
-
-from flask import request
 
 from wafira.clock import get_current_time
 from wafira.errors import RateLimitedError
@@ -14,18 +13,19 @@ MAX_REQUEST_COUNT = 3_000
 
 
 class RequestThrottle:
-    """Counts per process, by bearer token or else by client address."""
+    """Counts per process, by the key that `get_client_key` returns for a request."""
 
-    def __init__(self) -> None:
+    def __init__(self, get_client_key: Callable[[], Hashable]) -> None:
+        self.get_client_key = get_client_key
         self.window_ends_at = 0.0
-        self.request_counts: Counter[int] = Counter()
+        self.request_counts: Counter[Hashable] = Counter()
 
     def count_request(self) -> None:
         now = time.monotonic()
         if now >= self.window_ends_at:
             self.window_ends_at = now + WINDOW_SECONDS
             self.request_counts = Counter()
-        client_key = hash(request.headers.get("Authorization") or request.remote_addr)
+        client_key = self.get_client_key()
         self.request_counts[client_key] += 1
         if self.request_counts[client_key] > MAX_REQUEST_COUNT:
             raise RateLimitedError(

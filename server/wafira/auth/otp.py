@@ -5,7 +5,6 @@ from datetime import timedelta
 from uuid import UUID
 
 import sqlalchemy as sa
-from flask import request
 
 from wafira.auth.errors import OtpExpiredError, OtpIncorrectError
 from wafira.auth.models import Otp, Verification
@@ -18,7 +17,7 @@ from wafira.hashing import hash_secret, verify_secret
 from wafira.jobs import enqueue_after_commit, process_rows
 from wafira.notifications.messages import send_message
 from wafira.notifications.models import Channel
-from wafira.rate_limits import RateLimit, enforce_rate_limit
+from wafira.rate_limits import RateLimit, enforce_rate_limit, get_client_address
 
 OTP_LIFETIME = timedelta(minutes=5)
 RESEND_DELAY = timedelta(seconds=60)
@@ -36,9 +35,12 @@ TEXTS = {
 
 
 def get_latest_otp(verification: Verification, channel: Channel) -> Otp | None:
+    """Ignore codes sent to an earlier recipient, which another host's clock can date later."""
+    recipient = verification.phone if channel is Channel.SMS else verification.email
     return db.session.scalar(
         sa.select(Otp)
         .where(Otp.verification_id == verification.id, Otp.channel == channel)
+        .where(Otp.recipient == recipient)
         .order_by(Otp.created_at.desc(), Otp.id.desc())
         .limit(1)
     )
@@ -48,11 +50,11 @@ def issue_otp(verification: Verification, channel: Channel, recipient: str) -> N
     """Replace the channel's earlier code, if any."""
     now = get_current_time()
     previous_otp = get_latest_otp(verification, channel)
-    if previous_otp and previous_otp.recipient == recipient:
+    if previous_otp:
         resend_at = previous_otp.created_at + RESEND_DELAY
         if now < resend_at:
             raise RateLimitedError("A code was sent under 60 seconds ago", retry_at=resend_at)
-    enforce_rate_limit(CLIENT_ADDRESS_LIMIT, request.remote_addr)
+    enforce_rate_limit(CLIENT_ADDRESS_LIMIT, get_client_address())
     # The known device has its own count, so that a stranger cannot use up the customer's sends.
     enforce_rate_limit(
         RECIPIENT_LIMIT, (recipient, verification.purpose, verification.is_known_device)

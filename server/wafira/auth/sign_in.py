@@ -4,7 +4,6 @@ import hmac
 from datetime import timedelta
 
 import sqlalchemy as sa
-from flask import request
 
 from wafira.api.schemas import LocalizedText
 from wafira.auth.errors import DetailsMismatchError, VerificationStepError
@@ -31,7 +30,7 @@ from wafira.hashing import hash_token
 from wafira.ledger.models import Account, AccountStatus
 from wafira.notifications.models import NotificationCategory
 from wafira.notifications.service import notify_customer
-from wafira.rate_limits import RateLimit, enforce_rate_limit
+from wafira.rate_limits import RateLimit, enforce_rate_limit, get_client_address
 
 ACTIVATION = "activation"
 SIGN_IN = "sign_in"
@@ -79,7 +78,7 @@ def start_sign_in(body: SignInRequest) -> VerificationResponse:
 
 
 def find_account_holder(body: ActivationRequest) -> Customer:
-    enforce_rate_limit(CLIENT_ADDRESS_ATTEMPT_LIMIT, request.remote_addr)
+    enforce_rate_limit(CLIENT_ADDRESS_ATTEMPT_LIMIT, get_client_address())
     enforce_rate_limit(ACCOUNT_ATTEMPT_LIMIT, body.account_number)
     db.session.commit()
     row = db.session.execute(

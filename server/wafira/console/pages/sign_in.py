@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from flask import flash, g, redirect, render_template, request, session, url_for
+from flask import flash, g, redirect, render_template, session, url_for
 from flask.typing import ResponseReturnValue
 from wtforms import EmailField, PasswordField, StringField
 from wtforms.validators import DataRequired, InputRequired, Length
@@ -27,7 +27,7 @@ from wafira.customers.models import Language
 from wafira.database import db
 from wafira.errors import RateLimitedError
 from wafira.hashing import hash_secret, hash_token, verify_secret
-from wafira.rate_limits import RateLimit, enforce_rate_limit
+from wafira.rate_limits import RateLimit, enforce_rate_limit, get_client_address
 
 PAGE = ConsolePage("sign_in", role=None)
 
@@ -60,7 +60,7 @@ class CodeForm(ConsoleForm):
 
 
 def check_password(email: str, password: str) -> StaffMember | None:
-    enforce_rate_limit(CLIENT_ADDRESS_LIMIT, request.remote_addr)
+    enforce_rate_limit(CLIENT_ADDRESS_LIMIT, get_client_address())
     enforce_rate_limit(EMAIL_LIMIT, email.lower())
     db.session.commit()
     staff = find_staff_member(email)
