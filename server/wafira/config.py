@@ -1,6 +1,7 @@
 """Settings, read from the environment. Nested fields use two underscores: `QRIS__BASE_URL`."""
 
 from pathlib import Path
+from typing import Annotated
 
 from pydantic import BaseModel, Field, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
@@ -51,7 +52,7 @@ class Config(BaseSettings):
 
     secret_key: SecretStr = Field(min_length=32)
     # The last pepper hashes new secrets. Earlier ones stay listed while stored hashes use them.
-    peppers: list[SecretStr] = Field(min_length=1)
+    peppers: list[Annotated[SecretStr, Field(min_length=16)]] = Field(min_length=1)
     hash_memory_kibibytes: int = 19 * 1024
     hash_iteration_count: int = 2
 

@@ -1,4 +1,5 @@
 import logging
+from io import BytesIO
 
 import pytest
 import sqlalchemy as sa
@@ -39,6 +40,22 @@ def test_bad_body_gets_a_code(customer, body, expected_code):
     assert response.json["code"] == expected_code
 
 
+@pytest.mark.parametrize(
+    "content_type", ["multipart/form-data", "application/x-www-form-urlencoded"]
+)
+@pytest.mark.parametrize("value", ["[" * 5_000, "9" * 5_000], ids=["deep", "long_number"])
+def test_long_form_field_is_refused(client, content_type, value):
+    response = client.post("/recoveries/documents", data={"pose": value}, content_type=content_type)
+
+    assert response.json["code"] == "REQUEST_TOO_LARGE"
+
+
+def test_route_without_an_upload_refuses_a_large_file(client):
+    response = client.post("/console/sign-in", data={"file": (BytesIO(bytes(100_000)), "a.jpg")})
+
+    assert response.status_code == 413
+
+
 def test_validation_error_does_not_echo_the_pin(customer):
     assert "9876543" not in customer.pay_quote(quote_qr_payment(customer), pin="9876543").text
 
@@ -57,4 +74,11 @@ def test_missing_settings_are_named(monkeypatch):
     monkeypatch.delenv("DATABASE_URL", raising=False)
 
     with pytest.raises(SystemExit, match=r"DATABASE_URL.*SECRET_KEY"):
+        load_config()
+
+
+def test_short_pepper_is_refused(monkeypatch):
+    monkeypatch.setenv("PEPPERS", '[""]')
+
+    with pytest.raises(SystemExit, match="PEPPERS__0"):
         load_config()

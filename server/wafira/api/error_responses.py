@@ -22,6 +22,8 @@ logger = logging.getLogger(__name__)
 MAX_JSON_BYTE_COUNT = 32 * 1024
 MAX_UPLOAD_BYTE_COUNT = 11 * 1024 * 1024
 MAX_JSON_CONTAINER_COUNT = 200
+MAX_FORM_PART_COUNT = 10
+MAX_FORM_FIELD_LENGTH = 200
 
 
 class ErrorResponse(ApiModel):
@@ -64,12 +66,20 @@ def handle_unexpected_error(error: Exception) -> Response:
 
 def limit_request_body() -> None:
     """Bound the size and, by counting brackets before parsing, the nesting depth."""
-    is_upload = request.mimetype == "multipart/form-data"
-    request.max_content_length = MAX_UPLOAD_BYTE_COUNT if is_upload else MAX_JSON_BYTE_COUNT
+    request.max_content_length = MAX_JSON_BYTE_COUNT
     if request.is_json:
         body = request.get_data()
         if body.count(b"[") + body.count(b"{") > MAX_JSON_CONTAINER_COUNT:
             raise RequestTooLargeError(f"Body opens more than {MAX_JSON_CONTAINER_COUNT} brackets")
+
+
+def limit_upload_body() -> None:
+    """Allow a file. flask-openapi3 parses other fields as JSON, so their length bounds nesting."""
+    if request.mimetype == "multipart/form-data":
+        request.max_content_length = MAX_UPLOAD_BYTE_COUNT
+        request.max_form_parts = MAX_FORM_PART_COUNT
+    if any(len(value) > MAX_FORM_FIELD_LENGTH for _, value in request.form.items(multi=True)):
+        raise RequestTooLargeError(f"A form field has over {MAX_FORM_FIELD_LENGTH} characters")
 
 
 def register_error_handlers(app: Flask) -> None:

@@ -9,11 +9,11 @@ from collections.abc import Callable
 from functools import wraps
 from typing import Any, TypeVar, get_type_hints
 
-from flask import Response
+from flask import Response, request
 from flask_openapi3 import APIBlueprint  # type: ignore[attr-defined]
 from pydantic import BaseModel
 
-from wafira.api.error_responses import ErrorResponse
+from wafira.api.error_responses import ErrorResponse, limit_upload_body
 from wafira.database import db
 from wafira.jobs import publish_pending_tasks
 
@@ -53,7 +53,13 @@ class Router:
         self.blueprint = APIBlueprint(
             name, __name__, abp_security=[] if authenticate is allow_anyone else [{"bearer": []}]
         )
+        self.upload_endpoints: set[str] = set()
         self.blueprint.before_request(authenticate)
+        self.blueprint.before_request(self.limit_upload)
+
+    def limit_upload(self) -> None:
+        if request.endpoint in self.upload_endpoints:
+            limit_upload_body()
 
     def get(self, rule: str) -> Callable[[View], View]:
         return self.create_decorator(self.blueprint.get, rule)
@@ -67,9 +73,11 @@ class Router:
     def delete(self, rule: str) -> Callable[[View], View]:
         return self.create_decorator(self.blueprint.delete, rule)
 
-    @staticmethod
-    def create_decorator(add_route: Callable[..., Any], rule: str) -> Callable[[View], View]:
+    def create_decorator(self, add_route: Callable[..., Any], rule: str) -> Callable[[View], View]:
         def register_view(view: View) -> View:
+            if "form" in get_type_hints(view):
+                self.upload_endpoints.add(f"{self.blueprint.name}.{view.__name__}")
+
             @wraps(view)
             def run_view(**inputs: BaseModel) -> Response:
                 response = create_response(view(**inputs))
