@@ -37,6 +37,13 @@ test('financing with nothing yet', async ({ page, phone, bank }) => {
   await phone.tap('Use camera');
   await phone.expectText('Photograph the whole page');
   await phone.capture('financing/income-camera');
+  await phone.tap('Back');
+  await phone.fill('Amount needed', '5.000.000');
+  await phone.tap('Back');
+  await phone.expectText('Leave this application?');
+  await phone.capture('financing/form-discard');
+  await phone.tap('Leave');
+  await phone.expectText('Work out my cash');
 
   const consolePage = await openConsole(page, bank);
   await consolePage.getByRole('link', { name: 'Vehicle dealers' }).click();

@@ -7,6 +7,7 @@ import { createRupiahField } from '../../../utils/formFields';
 import { FormAmountField } from '../../common';
 import { useCatalog } from '../hooks/useCatalog';
 import type { Catalog } from '../types';
+import { DiscardGuard } from './components/DiscardGuard';
 import { FormLoader, type ApplicationFormProps } from './components/FormLoader';
 import { IncomeDocumentField } from './components/IncomeDocumentField';
 import { FormSelectField, TenorField } from './components/InstalmentFields';
@@ -54,7 +55,7 @@ function MultipurposeForm({ options, previous }: ApplicationFormProps<'multipurp
     tenorMonths: z.number(),
     monthlyIncome: createOptionalRupiahField(t),
   });
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     mode: 'onTouched',
     resolver: zodResolver(orderSchema.extend(createIncomeFields(t))),
     defaultValues: {
@@ -67,7 +68,7 @@ function MultipurposeForm({ options, previous }: ApplicationFormProps<'multipurp
     },
   });
   const incomeDocument = useIncomeDocument((id) =>
-    setValue('incomeDocumentId', id, { shouldValidate: true })
+    setValue('incomeDocumentId', id, { shouldValidate: true, shouldDirty: true })
   );
   return (
     <InstalmentFormScreen
@@ -105,6 +106,7 @@ function MultipurposeForm({ options, previous }: ApplicationFormProps<'multipurp
         name="incomeDocumentId"
         incomeDocument={incomeDocument}
       />
+      <DiscardGuard isActive={formState.isDirty && (submission.isIdle || submission.isError)} />
     </InstalmentFormScreen>
   );
 }

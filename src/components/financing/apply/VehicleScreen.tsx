@@ -7,6 +7,7 @@ import { createRupiahField } from '../../../utils/formFields';
 import { FormAmountField, Notice, SegmentedTabs } from '../../common';
 import { useCatalog } from '../hooks/useCatalog';
 import type { Catalog } from '../types';
+import { DiscardGuard } from './components/DiscardGuard';
 import { FormLoader, type ApplicationFormProps } from './components/FormLoader';
 import { IncomeDocumentField } from './components/IncomeDocumentField';
 import { DownPaymentField, FormSelectField, TenorField } from './components/InstalmentFields';
@@ -46,7 +47,7 @@ function VehicleForm({ options, previous }: ApplicationFormProps<'vehicle', Cata
     dealerId: z.string().transform((id) => id || null),
     monthlyIncome: createOptionalRupiahField(t),
   });
-  const { control, handleSubmit, setValue } = useForm({
+  const { control, formState, handleSubmit, setValue } = useForm({
     mode: 'onTouched',
     resolver: zodResolver(
       orderSchema.extend({
@@ -67,7 +68,7 @@ function VehicleForm({ options, previous }: ApplicationFormProps<'vehicle', Cata
   });
   const values = useWatch({ control });
   const incomeDocument = useIncomeDocument((id) =>
-    setValue('incomeDocumentId', id, { shouldValidate: true })
+    setValue('incomeDocumentId', id, { shouldValidate: true, shouldDirty: true })
   );
   return (
     <InstalmentFormScreen
@@ -122,6 +123,7 @@ function VehicleForm({ options, previous }: ApplicationFormProps<'vehicle', Cata
         name="incomeDocumentId"
         incomeDocument={incomeDocument}
       />
+      <DiscardGuard isActive={formState.isDirty && (submission.isIdle || submission.isError)} />
     </InstalmentFormScreen>
   );
 }

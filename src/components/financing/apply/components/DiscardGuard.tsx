@@ -1,0 +1,26 @@
+import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmSheet } from '../../../common';
+
+/** While `isActive`, asks before the screen is left. */
+export function DiscardGuard({ isActive }: { isActive: boolean }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
+  usePreventRemove(isActive, ({ data }) => setBlockedAction(data.action));
+  return (
+    blockedAction && (
+      <ConfirmSheet
+        title={t('financing.applications.form.discardTitle')}
+        text={t('financing.applications.form.discardText')}
+        action={{
+          variant: 'destructive',
+          label: t('financing.applications.form.discard'),
+          onPress: () => navigation.dispatch(blockedAction),
+        }}
+        onClose={() => setBlockedAction(undefined)}
+      />
+    )
+  );
+}
