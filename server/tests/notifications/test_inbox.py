@@ -1,11 +1,13 @@
-from unittest.mock import Mock
+import json
+from contextlib import closing
 
+import psycopg2
 import pytest
 
 from wafira.api.schemas import LocalizedText
 from wafira.database import db
 from wafira.jobs import publish_pending_tasks
-from wafira.notifications import service
+from wafira.live.events import CHANNEL
 from wafira.notifications.models import NotificationCategory
 from wafira.notifications.service import AppLink, notify_customer
 
@@ -29,10 +31,18 @@ def send_notification(app, customer):
 
 
 @pytest.fixture
-def publish_event(monkeypatch):
-    spy = Mock(wraps=service.publish_event)
-    monkeypatch.setattr(service, "publish_event", spy)
-    return spy
+def list_live_events(app):
+    """List the events that the live-update process would have received so far."""
+    with closing(psycopg2.connect(app.extensions["config"].database_url)) as connection:
+        connection.autocommit = True
+        connection.cursor().execute(f"LISTEN {CHANNEL}")
+
+        def list_events(name):
+            connection.cursor().execute("SELECT 1")
+            events = [json.loads(notify.payload) for notify in connection.notifies]
+            return [(event["room"], event["data"]) for event in events if event["name"] == name]
+
+        yield list_events
 
 
 def get_unread_count(customer):
@@ -59,10 +69,12 @@ def test_inbox_pages_newest_first(customer, send_notification, clock):
     assert second_page["items"][0]["title"] == {"en": "Title", "id": "Judul"}
 
 
-def test_notification_is_pushed_by_its_id(customer, send_notification, publish_event):
+def test_notification_is_pushed_by_its_id(customer, send_notification, list_live_events):
     notification_id = send_notification()
 
-    publish_event.assert_called_once_with(customer.customer_id, "notification", id=notification_id)
+    assert list_live_events("notification") == [
+        (str(customer.customer_id), {"id": notification_id})
+    ]
 
 
 def test_reading_one_notification_lowers_the_unread_count(customer, send_notification):
@@ -83,14 +95,14 @@ def test_marking_all_read_affects_only_the_caller(customer, create_customer, sen
 
 
 def test_muted_notification_is_stored_as_read_and_not_pushed(
-    customer, send_notification, publish_event
+    customer, send_notification, list_live_events
 ):
     set_muted(customer, "reminder")
 
     notification_id = send_notification()
 
     assert customer.get(f"/notifications/{notification_id}").json["readAt"]
-    publish_event.assert_not_called()
+    assert list_live_events("notification") == []
 
 
 def test_muting_affects_one_category_of_one_customer(customer, create_customer, send_notification):

@@ -96,7 +96,7 @@ def test_frozen_account_cannot_pay(app, customer):
 
 def test_exception_while_posting_stores_nothing(customer, monkeypatch):
     quote = quote_qr_payment(customer)
-    monkeypatch.setattr(posting, "CHANGE_BALANCE", None)
+    monkeypatch.setattr(posting, "CHANGE_BALANCES", None)
 
     assert customer.pay_quote(quote).status_code == 500
     assert customer.list_payments() == []

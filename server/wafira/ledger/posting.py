@@ -28,15 +28,18 @@ FEE_INCOME = "income:fees"
 INTERNAL_CLEARING = "clearing:internal"
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 
-accounts = Base.metadata.tables["accounts"]
 INSERT_TRANSACTIONS = sa.insert(Base.metadata.tables["transactions"])
 INSERT_ENTRIES = sa.insert(Base.metadata.tables["ledger_entries"])
-CHANGE_BALANCE = (
-    sa.update(accounts)
-    .where(accounts.c.id == sa.bindparam("account_id"))
-    .where(accounts.c.balance + sa.bindparam("change") >= 0)
-    .values(balance=accounts.c.balance + sa.bindparam("change"))
-)
+# Locks the accounts in id order, which rules out deadlocks, and skips one that would overdraw.
+CHANGE_BALANCES = sa.text("""
+    UPDATE accounts SET balance = balance + locked.change
+    FROM (
+        SELECT id, change
+        FROM unnest(CAST(:account_ids AS uuid[]), CAST(:changes AS bigint[])) changes (id, change)
+        JOIN accounts USING (id) ORDER BY id FOR NO KEY UPDATE OF accounts
+    ) AS locked
+    WHERE accounts.id = locked.id AND balance + locked.change >= 0
+""")
 
 
 class InsufficientFundsError(ApiError):
@@ -115,10 +118,10 @@ def post_entries(entries: Sequence[EntryDraft], created_at: datetime) -> None:
     for entry in entries:
         if entry.account_id and entry.amount:
             changes[entry.account_id] += entry.amount
-    # Balances go last, to hold their locks briefly, and in id order, to rule out deadlocks.
-    for account_id, change in sorted(changes.items()):
-        if not execute_core(CHANGE_BALANCE, {"account_id": account_id, "change": change}).rowcount:
-            raise InsufficientFundsError(f"Balance of account {account_id} is below {-change}")
+    # Balances go last, so that a busy account's lock is held as briefly as possible.
+    parameters = {"account_ids": list(changes), "changes": list(changes.values())}
+    if execute_core(CHANGE_BALANCES, parameters).rowcount < len(changes):
+        raise InsufficientFundsError("Balance is below the total to debit")
 
 
 def record_transactions(*drafts: TransactionDraft) -> None:

@@ -7,7 +7,7 @@ import sqlalchemy as sa
 
 from wafira.database import execute_core
 
-# The `transactions_publish` trigger sends `transaction` events on this channel too.
+# Triggers send `transaction` and `notification` events on this channel too.
 CHANNEL = "live_events"
 EVERYONE_ROOM = "everyone"
 

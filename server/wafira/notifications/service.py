@@ -9,7 +9,6 @@ from wafira.api.schemas import ApiModel, LocalizedText
 from wafira.clock import get_current_time
 from wafira.customers.models import Customer
 from wafira.database import Base, db, execute_core, generate_id
-from wafira.live.events import publish_event
 from wafira.notifications.messages import queue_message
 from wafira.notifications.models import Channel, MutedCategory, Notification, NotificationCategory
 
@@ -20,10 +19,8 @@ IS_MUTED = sa.exists().where(
     muted_categories.c.customer_id == sa.bindparam("recipient_id"),
     muted_categories.c.category == sa.bindparam("mutable_category"),
 )
-INSERT_NOTIFICATION = (
-    sa.insert(notifications)
-    .values(read_at=sa.case((IS_MUTED, sa.bindparam("now", type_=notifications.c.read_at.type))))
-    .returning(notifications.c.read_at)
+INSERT_NOTIFICATION = sa.insert(notifications).values(
+    read_at=sa.case((IS_MUTED, sa.bindparam("now", type_=notifications.c.read_at.type)))
 )
 
 
@@ -63,7 +60,8 @@ def notify_customer(
     """
     notification_id, now = generate_id(), get_current_time()
     is_mandatory = is_urgent or category is NotificationCategory.SECURITY
-    read_at = execute_core(
+    # The `notifications_publish` trigger pushes an unread one.
+    execute_core(
         INSERT_NOTIFICATION,
         {
             "id": notification_id,
@@ -77,9 +75,7 @@ def notify_customer(
             "mutable_category": None if is_mandatory else category,
             "now": now,
         },
-    ).scalar_one()
-    if read_at is None:
-        publish_event(customer_id, "notification", id=str(notification_id))
+    )
     if is_mandatory:
         queue_copies(notification_id, customer_id, title, body)
     return notification_id

@@ -28,18 +28,19 @@ from wafira.payments.settlement import get_first_check_time, send_to_partner
 
 quotes, accounts, transactions = Quote.__table__, Account.__table__, Transaction.__table__
 
-SELECT_PAYMENT_BY_KEY = sa.select(
-    transactions.c.id, transactions.c.quote_id, transactions.c.account_id
-).where(
-    transactions.c.customer_id == sa.bindparam("customer_id"),
-    transactions.c.idempotency_key == sa.bindparam("idempotency_key"),
-)
-SELECT_QUOTE_AND_ACCOUNT = (
+# The quote and the account, if both are the customer's, and whether the key or quote is used.
+SELECT_ORDER = (
     sa.select(
         quotes,
         accounts.c.type.label("account_type"),
         accounts.c.status.label("account_status"),
-        sa.exists().where(transactions.c.quote_id == quotes.c.id).label("is_paid"),
+        sa.exists().where(transactions.c.quote_id == sa.bindparam("quote_id")).label("is_paid"),
+        sa.exists()
+        .where(
+            transactions.c.customer_id == sa.bindparam("customer_id"),
+            transactions.c.idempotency_key == sa.bindparam("idempotency_key"),
+        )
+        .label("is_key_used"),
     )
     .join(accounts, accounts.c.customer_id == quotes.c.customer_id)
     .where(
@@ -49,6 +50,8 @@ SELECT_QUOTE_AND_ACCOUNT = (
     )
 )
 
+Order = sa.Row[*tuple[Any, ...]]
+
 
 def get_transaction(customer_id: UUID, transaction_id: UUID) -> Transaction:
     transaction = db.session.get(Transaction, transaction_id, populate_existing=True)
@@ -57,29 +60,31 @@ def get_transaction(customer_id: UUID, transaction_id: UUID) -> Transaction:
     return transaction
 
 
-def load_payable_quote(customer_id: UUID, request: PaymentRequest) -> sa.Row[*tuple[Any, ...]]:
-    quote = execute_core(
-        SELECT_QUOTE_AND_ACCOUNT,
-        {
-            "customer_id": customer_id,
-            "quote_id": request.quote_id,
-            "account_id": request.account_id,
-        },
-    ).one_or_none()
-    if quote is None:
-        raise NotFoundError(f"No quote {request.quote_id} or no account {request.account_id}")
+def find_stored_payment(
+    customer_id: UUID, idempotency_key: str, request: PaymentRequest
+) -> Transaction | None:
+    payment = db.session.scalar(
+        sa.select(Transaction).where(
+            Transaction.customer_id == customer_id, Transaction.idempotency_key == idempotency_key
+        )
+    )
+    if payment and (payment.quote_id, payment.account_id) != (request.quote_id, request.account_id):
+        raise IdempotencyKeyReusedError("Idempotency-Key was used for another quote or account")
+    return payment
+
+
+def check_quote_payable(quote: Order) -> None:
     if quote.is_paid:
         raise QuoteAlreadyPaidError(f"Quote {quote.id} was paid under another idempotency key")
     if get_current_time() >= quote.expires_at:
         raise QuoteExpiredError(f"Quote {quote.id} expired at {quote.expires_at}")
     check_account_active(quote.account_status)
-    return quote
 
 
 def record_payment(
-    customer: LockedCustomer, idempotency_key: str, request: PaymentRequest
+    customer: LockedCustomer, idempotency_key: str, account_id: UUID, quote: Order
 ) -> TransactionDraft:
-    quote = load_payable_quote(customer.id, request)
+    check_quote_payable(quote)
     handler = get_payment_handler(quote.details["kind"])
     if quote.account_type not in handler.account_types:
         raise AccountNotAllowedError(f"A {quote.account_type} account cannot pay this quote")
@@ -87,7 +92,7 @@ def record_payment(
         transaction_id=generate_id(),
         reference=generate_reference(),
         customer_id=customer.id,
-        account_id=request.account_id,
+        account_id=account_id,
         counterparty=quote.counterparty,
         amount=quote.amount,
         fee=quote.fee,
@@ -102,7 +107,7 @@ def record_payment(
         id=payment.transaction_id,
         reference=payment.reference,
         customer_id=customer.id,
-        account_id=request.account_id,
+        account_id=account_id,
         type=handler.transaction_type,
         direction=handler.direction,
         status=TransactionStatus.PENDING if needs_partner else TransactionStatus.SUCCESS,
@@ -124,17 +129,25 @@ def pay_quote(
     customer_id: UUID, idempotency_key: str, request: PaymentRequest
 ) -> TransactionResponse:
     customer = lock_customer(customer_id)
-    stored_payment = execute_core(
-        SELECT_PAYMENT_BY_KEY, {"customer_id": customer_id, "idempotency_key": idempotency_key}
+    quote = execute_core(
+        SELECT_ORDER,
+        {
+            "customer_id": customer_id,
+            "idempotency_key": idempotency_key,
+            "quote_id": request.quote_id,
+            "account_id": request.account_id,
+        },
     ).one_or_none()
-    if stored_payment:
-        if stored_payment[1:] != (request.quote_id, request.account_id):
-            raise IdempotencyKeyReusedError("Idempotency-Key was used for another quote or account")
-        return TransactionResponse.model_validate(get_transaction(customer_id, stored_payment.id))
+    # An old quote is deleted, but a replay of its payment must still be answered.
+    if quote is None or quote.is_key_used:
+        payment = find_stored_payment(customer_id, idempotency_key, request)
+        if payment is None:
+            raise NotFoundError(f"No quote {request.quote_id} or no account {request.account_id}")
+        return TransactionResponse.model_validate(payment)
 
     verify_pin(customer, request.pin)
     with keep_pin_reset_on_refusal(customer):
-        draft = record_payment(customer, idempotency_key, request)
+        draft = record_payment(customer, idempotency_key, request.account_id, quote)
     db.session.commit()
     if draft.status is TransactionStatus.SUCCESS:
         return TransactionResponse.model_validate(draft)

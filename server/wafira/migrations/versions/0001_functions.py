@@ -25,10 +25,10 @@ def upgrade() -> None:
         END $$
     """)
     op.execute("""
-        CREATE FUNCTION publish_transaction() RETURNS trigger LANGUAGE plpgsql AS $$
+        CREATE FUNCTION publish_row() RETURNS trigger LANGUAGE plpgsql AS $$
         BEGIN
             PERFORM pg_notify('live_events', json_build_object(
-                'room', NEW.customer_id, 'name', 'transaction', 'data', json_build_object()
+                'room', NEW.customer_id, 'name', TG_ARGV[0], 'data', json_build_object('id', NEW.id)
             )::text);
             RETURN NULL;
         END $$

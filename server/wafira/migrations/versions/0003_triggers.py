@@ -1,4 +1,4 @@
-"""Attach the ledger's triggers."""
+"""Attach the triggers of the ledger and of live updates."""
 
 from alembic import op
 
@@ -14,5 +14,9 @@ def upgrade() -> None:
     """)
     op.execute("""
         CREATE TRIGGER transactions_publish AFTER INSERT OR UPDATE OF status, meta ON transactions
-        FOR EACH ROW EXECUTE FUNCTION publish_transaction()
+        FOR EACH ROW EXECUTE FUNCTION publish_row('transaction')
+    """)
+    op.execute("""
+        CREATE TRIGGER notifications_publish AFTER INSERT ON notifications
+        FOR EACH ROW WHEN (NEW.read_at IS NULL) EXECUTE FUNCTION publish_row('notification')
     """)
