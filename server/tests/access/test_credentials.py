@@ -1,6 +1,9 @@
 import re
 
 import pytest
+import sqlalchemy as sa
+
+from wafira.database import Base, db
 
 NEW_PHONE = "+6281377770001"
 
@@ -111,3 +114,22 @@ def test_used_freeze_link_is_queued_until_staff_resolve_it(client, customer, fre
     reviewer.post(path, resolution="The owner confirmed the change")
 
     assert path not in reviewer.get("/console/queue").text
+
+
+def test_no_table_keeps_a_sent_freeze_link(app, freeze_path):
+    with app.app_context():
+        rows = [
+            db.session.execute(sa.select(table)).all() for table in Base.metadata.tables.values()
+        ]
+
+    assert not any(freeze_path in str(tuple(row)) for table_rows in rows for row in table_rows)
+
+
+def test_eleventh_change_in_an_hour_is_refused(customer):
+    for index in range(5):
+        customer.put("/pin", pin=customer.pin, newPin=customer.pin)
+        customer.post("/contact-changes", pin=customer.pin, phone=f"+628137777100{index}")
+
+    response = customer.post("/contact-changes", pin=customer.pin, phone=NEW_PHONE)
+
+    assert response.json["code"] == "RATE_LIMITED"

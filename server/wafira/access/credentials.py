@@ -1,5 +1,6 @@
 """Changes of PIN and contacts. The caller of each `record_` and `replace_` holds the lock."""
 
+from datetime import timedelta
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -24,8 +25,11 @@ from wafira.money import format_rupiah
 from wafira.notifications.models import NotificationCategory
 from wafira.notifications.service import notify_customer
 from wafira.payments.limits import SECURITY_CAP, start_security_cap
+from wafira.rate_limits import RateLimit, enforce_rate_limit
 
 CONTACT_CHANGE = "contact_change"
+# Each change sends an SMS or an e-mail.
+CHANGE_LIMIT = RateLimit("credential_change", 10, timedelta(hours=1))
 
 
 def record_credential_change(customer: Customer, title: LocalizedText) -> None:
@@ -33,12 +37,16 @@ def record_credential_change(customer: Customer, title: LocalizedText) -> None:
     start_security_cap(customer)
     url, cap = create_freeze_url(customer), format_rupiah(SECURITY_CAP)
     body = LocalizedText(
-        en=f"{title.en}. Payments are capped at {cap} for 24 hours. "
-        f"If this was not you, freeze your accounts: {url}",
-        id=f"{title.id}. Transaksi dibatasi {cap} selama 24 jam. "
-        f"Jika bukan Anda, bekukan rekening: {url}",
+        en=f"{title.en}. Payments are capped at {cap} for 24 hours.",
+        id=f"{title.id}. Transaksi dibatasi {cap} selama 24 jam.",
     )
-    notify_customer(customer.id, NotificationCategory.SECURITY, title=title, body=body)
+    copy_body = LocalizedText(
+        en=f"{body.en} If this was not you, freeze your accounts: {url}",
+        id=f"{body.id} Jika bukan Anda, bekukan rekening: {url}",
+    )
+    notify_customer(
+        customer.id, NotificationCategory.SECURITY, title=title, body=body, copy_body=copy_body
+    )
     publish_change(customer.id, "/profile")
 
 
@@ -79,6 +87,7 @@ def change_pin(customer_id: UUID, body: PinChangeRequest) -> None:
     locked_customer = lock_customer(customer_id)
     verify_pin(locked_customer, body.pin)
     with keep_pin_reset_on_refusal(locked_customer):
+        enforce_rate_limit(CHANGE_LIMIT, customer_id)
         replace_pin(db.session.get_one(Customer, customer_id), body.new_pin)
     notify_customer(
         customer_id,
@@ -95,6 +104,7 @@ def start_contact_change(customer_id: UUID, body: ContactChangeRequest) -> Verif
     locked_customer = lock_customer(customer_id)
     verify_pin(locked_customer, body.pin)
     with keep_pin_reset_on_refusal(locked_customer):
+        enforce_rate_limit(CHANGE_LIMIT, customer_id)
         customer = db.session.get_one(Customer, customer_id)
         if (body.phone or body.email) in {customer.phone, customer.email}:
             raise ContactUnchangedError("The contact equals the one on file")

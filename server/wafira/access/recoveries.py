@@ -4,7 +4,6 @@ from datetime import timedelta
 from uuid import UUID
 
 import sqlalchemy as sa
-from flask import request
 
 from wafira.access.credentials import find_releasable_holder
 from wafira.access.errors import ContactUnchangedError
@@ -35,7 +34,7 @@ from wafira.documents.service import enforce_upload_limit, list_verified_documen
 from wafira.ledger.models import Account, AccountStatus
 from wafira.notifications.models import NotificationCategory
 from wafira.notifications.service import notify_customer
-from wafira.rate_limits import RateLimit, enforce_rate_limit
+from wafira.rate_limits import RateLimit, enforce_rate_limit, get_client_address
 from wafira.reviews.service import open_review
 
 RECOVERY = "recovery"
@@ -87,7 +86,7 @@ def find_claimed_customer(body: RecoveryIdentityRequest) -> Customer:
 
 def identify_requester(body: RecoveryIdentityRequest) -> EvidenceProgress:
     verification = lock_completed_verification(body.verification_token, RECOVERY)
-    enforce_rate_limit(CLIENT_ADDRESS_ATTEMPT_LIMIT, request.remote_addr)
+    enforce_rate_limit(CLIENT_ADDRESS_ATTEMPT_LIMIT, get_client_address())
     enforce_rate_limit(IDENTITY_ATTEMPT_LIMIT, verification.phone)
     customer = find_claimed_customer(body)
     assert verification.phone

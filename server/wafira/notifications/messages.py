@@ -57,7 +57,8 @@ def deliver_message(message_id: UUID) -> None:
     message.next_attempt_at = get_current_time() + delay
     db.session.commit()
     send_message(message.channel, message.recipient, message.subject, message.text)
-    message.sent_at = get_current_time()
+    # The text can hold a freeze link's token.
+    message.sent_at, message.text = get_current_time(), ""
 
 
 def deliver_due_messages() -> None:

@@ -53,10 +53,12 @@ def notify_customer(
     body: LocalizedText,
     link: AppLink | None = None,
     is_urgent: bool = False,
+    copy_body: LocalizedText | None = None,
 ) -> UUID:
     """Return the notification's id.
 
     A security or urgent notification ignores muting, and also goes by SMS and e-mail.
+    Those copies carry `copy_body` if given, for a secret that the inbox must not keep.
     """
     notification_id, now = generate_id(), get_current_time()
     is_mandatory = is_urgent or category is NotificationCategory.SECURITY
@@ -77,5 +79,5 @@ def notify_customer(
         },
     )
     if is_mandatory:
-        queue_copies(notification_id, customer_id, title, body)
+        queue_copies(notification_id, customer_id, title, copy_body or body)
     return notification_id
