@@ -3,29 +3,57 @@
 from datetime import timedelta
 from uuid import UUID
 
+import sqlalchemy as sa
+
 from wafira.api.schemas import LocalizedText
 from wafira.auth.errors import VerificationExpiredError
 from wafira.auth.models import Verification
 from wafira.auth.schemas import VerificationResponse
 from wafira.auth.verifications import lock_completed_verification, start_verification
-from wafira.cards.errors import CardDetailsMismatchError
+from wafira.cards.errors import CardChangeOnHoldError, CardDetailsMismatchError
 from wafira.cards.messages import notify_security_change
 from wafira.cards.schemas import CardActivationCompletion, CardActivationRequest
 from wafira.cards.sync import load_card, store_card, sync_card
 from wafira.clock import get_current_time
 from wafira.customers.locking import lock_customer
 from wafira.customers.models import Customer
-from wafira.customers.pin import check_pin_strength, verify_pin
+from wafira.customers.pin import check_pin_strength, keep_pin_reset_on_refusal, verify_pin
 from wafira.database import db
+from wafira.ledger.accounts import AccountFrozenError
+from wafira.ledger.models import Account, AccountStatus
 from wafira.partners import card_issuer
 from wafira.partners.card_issuer import CardStateError, CardStatus
+from wafira.payments.limits import find_security_cap_end
 from wafira.rate_limits import RateLimit, enforce_rate_limit
 
 ACTIVATION_PURPOSE = "card_activation"
 ACTIVATION_LIMIT = RateLimit("card_activation", 5, timedelta(hours=1))
+# Each change calls the issuer and sends an SMS and an e-mail.
+CHANGE_LIMIT = RateLimit("card_change", 10, timedelta(hours=1))
+
+
+def check_security_holds(customer_id: UUID) -> None:
+    """Card spending passes neither the security cap nor an account's freeze, so both hold it."""
+    if ends_at := find_security_cap_end(db.session.get_one(Customer, customer_id)):
+        raise CardChangeOnHoldError("The security cap is running", ends_at=ends_at)
+    frozen_accounts = sa.select(Account.id).filter_by(
+        customer_id=customer_id, status=AccountStatus.FROZEN
+    )
+    if db.session.scalar(frozen_accounts):
+        raise AccountFrozenError("An account of the customer is frozen")
+
+
+def authorize_card_change(customer_id: UUID, pin: str) -> None:
+    check_security_holds(customer_id)
+    customer = lock_customer(customer_id)
+    verify_pin(customer, pin)
+    with keep_pin_reset_on_refusal(customer):
+        enforce_rate_limit(CHANGE_LIMIT, customer_id)
+    db.session.commit()
 
 
 def start_activation(customer: Customer, request: CardActivationRequest) -> VerificationResponse:
+    check_security_holds(customer.id)
     enforce_rate_limit(ACTIVATION_LIMIT, customer.id)
     db.session.commit()
     issuer_card = card_issuer.find_matching_card(customer.id, request.card_number, request.expiry)
@@ -48,6 +76,7 @@ def complete_activation(customer: Customer, request: CardActivationCompletion) -
     verification = lock_completed_verification(request.verification_token, ACTIVATION_PURPOSE)
     if verification.customer_id != customer.id:
         raise VerificationExpiredError("verificationToken is unknown, used or expired")
+    check_security_holds(customer.id)
     check_pin_strength(request.card_pin, customer.birth_date)
     db.session.commit()
     issuer_card_id = verification.context["issuer_card_id"]
@@ -71,16 +100,14 @@ def unfreeze_card(customer_id: UUID, pin: str) -> None:
     card = load_card(customer_id)
     if card.is_freeze_pending:
         raise CardStateError("The issuer has not confirmed the freeze yet")
-    verify_pin(lock_customer(customer_id), pin)
-    db.session.commit()
+    authorize_card_change(customer_id, pin)
     store_card(customer_id, card_issuer.set_card_frozen(customer_id, card.issuer_card_id, False))
     notify_security_change(card, LocalizedText(en="Card unfrozen", id="Pembekuan kartu dibuka"))
 
 
 def change_card_pin(customer: Customer, pin: str, card_pin: str) -> None:
     card = load_card(customer.id)
-    verify_pin(lock_customer(customer.id), pin)
-    db.session.commit()
+    authorize_card_change(customer.id, pin)
     check_pin_strength(card_pin, customer.birth_date)
     store_card(customer.id, card_issuer.set_card_pin(customer.id, card.issuer_card_id, card_pin))
     notify_security_change(card, LocalizedText(en="Card PIN changed", id="PIN kartu diubah"))

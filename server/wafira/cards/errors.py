@@ -12,3 +12,7 @@ class CardNothingDueError(ApiError):
 class CardPaymentPendingError(ApiError):
     code = "CARD_PAYMENT_PENDING"
     status = 409
+
+
+class CardChangeOnHoldError(ApiError):
+    code = "CARD_CHANGE_ON_HOLD"

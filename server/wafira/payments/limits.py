@@ -1,6 +1,6 @@
 """The cap on outgoing money after a PIN reset or a change of phone or e-mail."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
 import sqlalchemy as sa
 
@@ -23,14 +23,23 @@ def start_security_cap(customer: Customer) -> None:
     customer.credentials_changed_at = now
 
 
-def check_security_cap(customer: LockedCustomer, amount: int) -> None:
+def find_security_cap_end(customer: Customer | LockedCustomer) -> datetime | None:
+    """Return None while no cap is running."""
     changed_at = customer.credentials_changed_at
     if changed_at is None or get_current_time() >= changed_at + SECURITY_CAP_DURATION:
+        return None
+    return changed_at + SECURITY_CAP_DURATION
+
+
+def check_security_cap(customer: LockedCustomer, amount: int) -> None:
+    ends_at = find_security_cap_end(customer)
+    if ends_at is None:
         return
     spent_amount = db.session.scalar(
         sa.select(sa.func.sum(Transaction.amount)).where(
             Transaction.customer_id == customer.id,
-            Transaction.created_at >= (customer.security_cap_started_at or changed_at),
+            Transaction.created_at
+            >= (customer.security_cap_started_at or customer.credentials_changed_at),
             Transaction.is_outgoing,
             Transaction.status.in_([TransactionStatus.PENDING, TransactionStatus.SUCCESS]),
         )
@@ -40,5 +49,5 @@ def check_security_cap(customer: LockedCustomer, amount: int) -> None:
         raise SecurityCapExceededError(
             f"amount {amount} exceeds the remaining security cap {remaining_amount}",
             remaining_amount=remaining_amount,
-            ends_at=changed_at + SECURITY_CAP_DURATION,
+            ends_at=ends_at,
         )
