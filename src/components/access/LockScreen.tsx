@@ -17,7 +17,7 @@ import { trustDeviceLock, useDeviceUnlock } from './hooks/useDeviceUnlock';
 
 function UnlockOptions({ device }: { device: ReturnType<typeof useDeviceUnlock> }) {
   const { t } = useTranslation();
-  const { deviceLock } = useDevice();
+  const adapters = useDevice();
   const openLink = useOpenLink();
   const publicLink = usePublicLink();
   const isOnline = useIsOnline();
@@ -27,7 +27,7 @@ function UnlockOptions({ device }: { device: ReturnType<typeof useDeviceUnlock> 
     async mutationFn(pin: string) {
       await api.post('/pin/verify', { body: { pin } });
       unlockApp();
-      await trustDeviceLock(deviceLock);
+      await trustDeviceLock(adapters);
     },
   });
 

@@ -7,6 +7,7 @@ import { useFakeDevice } from '../../../dev/devices/fakeDevice';
 import { enterPin, pressButton, renderApp } from '../../../dev/testing/renderApp';
 import { getCurrentTime, synchronizeClock } from '../../services/clock';
 import { usePreferences } from '../../services/preferences';
+import { startSession } from '../../services/session';
 
 const HOME_TEXT = 'Recent transactions';
 const LOCK_TEXT = 'Enter your PIN to open Wafira.';
@@ -77,7 +78,7 @@ test('four minutes in the background do not lock the app', async () => {
 });
 
 test('a device lock added since the last unlock counts only after the PIN', async () => {
-  await AsyncStorage.setItem('customer.isDeviceLockUntrusted', 'true');
+  await AsyncStorage.setItem('keychain.isDeviceLockUntrusted', 'true');
   await renderApp({ responses: { 'POST /pin/verify': undefined } });
   await screen.findByText(LOCK_TEXT);
   await enterPin();
@@ -86,6 +87,19 @@ test('a device lock added since the last unlock counts only after the PIN', asyn
   await leaveApp(6);
 
   expect(await screen.findByText(HOME_TEXT)).toBeOnTheScreen();
+});
+
+test('a device lock added between sign-in and the first app lock does not open the app', async () => {
+  useFakeDeviceLock.setState({ mode: 'absent' });
+  await renderApp({ isSignedIn: false });
+  await screen.findByText('Open account');
+  await act(() => startSession({ accessToken: 'token', scope: 'banking' }));
+  await screen.findByText(HOME_TEXT);
+  useFakeDeviceLock.setState({ mode: 'accepts' });
+
+  await leaveApp(6);
+
+  expect(await screen.findByText(LOCK_TEXT)).toBeOnTheScreen();
 });
 
 test('signing out from the lock screen erases the token and cached data', async () => {

@@ -1,8 +1,10 @@
 import { useEffect, type ReactNode } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useDevice } from '../../../services/device';
 import { useSession } from '../../../services/session';
 import { useTheme } from '../../../theme';
 import { useBackgroundLock } from '../hooks/useBackgroundLock';
+import { checkDeviceLock } from '../hooks/useDeviceUnlock';
 import { PrivacyCover } from './PrivacyCover';
 
 /** Covers `children` while locked. They stay mounted, so screens, sheets and typed text survive. */
@@ -17,6 +19,14 @@ export function AppLock({
   const isLocked = useSession((state) => state.isLocked);
   const isSignedIn = useSession((state) => state.session?.scope === 'banking');
   const isInBackground = useBackgroundLock();
+  const adapters = useDevice();
+
+  // The lock screen's own check is too late for a phone that is taken before the first lock.
+  useEffect(() => {
+    if (isSignedIn) {
+      void checkDeviceLock(adapters);
+    }
+  }, [adapters, isSignedIn]);
 
   useEffect(() => {
     if (isLocked) {

@@ -1,49 +1,55 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { customerStorage } from '../../../services/customerStorage';
-import { useDevice } from '../../../services/device';
-import type { DeviceLock } from '../../../services/device/deviceLock';
+import { useDevice, type DeviceAdapters } from '../../../services/device';
 import { unlockApp } from '../../../services/session';
 
 // Whoever holds a phone without a lock can add one, so a new lock counts only after the PIN.
+// The mark is in the keychain because, like the token, it must survive a reinstall on iOS.
 const UNTRUSTED_LOCK_KEY = 'isDeviceLockUntrusted';
 
-async function checkDeviceLock(deviceLock: DeviceLock): Promise<boolean> {
+/** Marks a missing lock, and returns whether the phone's lock may open the app. */
+export async function checkDeviceLock({
+  deviceLock,
+  secureStorage,
+}: DeviceAdapters): Promise<boolean> {
   if (!(await deviceLock.isAvailable())) {
-    await customerStorage.setItem(UNTRUSTED_LOCK_KEY, 'true');
+    await secureStorage.setItem(UNTRUSTED_LOCK_KEY, 'true');
   }
-  return (await customerStorage.getItem(UNTRUSTED_LOCK_KEY)) === null;
+  return (await secureStorage.getItem(UNTRUSTED_LOCK_KEY)) === null;
 }
 
-export async function trustDeviceLock(deviceLock: DeviceLock): Promise<void> {
+export async function trustDeviceLock({
+  deviceLock,
+  secureStorage,
+}: DeviceAdapters): Promise<void> {
   if (await deviceLock.isAvailable()) {
-    await customerStorage.removeItem(UNTRUSTED_LOCK_KEY);
+    await secureStorage.removeItem(UNTRUSTED_LOCK_KEY);
   }
 }
 
 /** Shows the phone's own lock prompt on mount. `isPrompting` holds until that first attempt ends. */
 export function useDeviceUnlock() {
   const { t } = useTranslation();
-  const { deviceLock } = useDevice();
+  const adapters = useDevice();
   const [isAvailable, setIsAvailable] = useState(false);
   const [isPrompting, setIsPrompting] = useState(true);
 
   const showPrompt = async () => {
-    if (await deviceLock.authenticate(t('access.lock.prompt'))) {
+    if (await adapters.deviceLock.authenticate(t('access.lock.prompt'))) {
       unlockApp();
     }
   };
   const showFirstPrompt = useEffectEvent(showPrompt);
 
   useEffect(() => {
-    checkDeviceLock(deviceLock)
+    checkDeviceLock(adapters)
       .then((isUsable) => {
         setIsAvailable(isUsable);
         return isUsable ? showFirstPrompt() : undefined;
       })
       .catch(() => setIsAvailable(false))
       .finally(() => setIsPrompting(false));
-  }, [deviceLock]);
+  }, [adapters]);
 
   return { isAvailable, isPrompting, showPrompt };
 }
