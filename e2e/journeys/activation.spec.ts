@@ -58,7 +58,7 @@ test('signing in on a new phone signs the old one out with an explanation', asyn
   baseURL,
 }) => {
   const customer = await bank.createCustomer();
-  const oldPhone = new Phone(await browser.newPage({ baseURL }), bank);
+  const oldPhone = new Phone(await (await browser.newContext({ baseURL })).newPage(), bank);
   await oldPhone.launch(customer);
   await oldPhone.expectText('No transactions yet');
   await oldPhone.capture('home/empty');
@@ -70,5 +70,5 @@ test('signing in on a new phone signs the old one out with an explanation', asyn
 
   await oldPhone.expectText('opened on another phone');
   await oldPhone.capture('auth/session-ended');
-  await oldPhone.page.close();
+  await oldPhone.page.context().close();
 });

@@ -35,7 +35,12 @@ async function writeReminders(newReminders: Reminder[], channelName: string): Pr
       await notifee.createTriggerNotification(
         {
           ...content,
-          android: { channelId: CHANNEL_ID, smallIcon: 'ic_notification', timestamp, showTimestamp: true },
+          android: {
+            channelId: CHANNEL_ID,
+            smallIcon: 'ic_notification',
+            timestamp,
+            showTimestamp: true,
+          },
           ios: { sound: 'default' },
         },
         { type: TriggerType.TIMESTAMP, timestamp, alarmManager: { type: alarmType } }
