@@ -16,6 +16,7 @@ from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
 
 from wafira.clock import get_current_time
 from wafira.database import Base, db
+from wafira.errors import PartnerUnavailableError
 
 logger = logging.getLogger(__name__)
 
@@ -71,6 +72,9 @@ def process_rows(
             try:
                 process_row(row_id)
                 db.session.commit()
+            except PartnerUnavailableError as error:
+                db.session.rollback()
+                logger.warning(error.message, extra={"table": str(id_column), "row_id": row_id})
             except Exception:
                 db.session.rollback()
                 logger.exception("Row failed", extra={"table": str(id_column), "row_id": row_id})

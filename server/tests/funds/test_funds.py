@@ -186,3 +186,15 @@ def test_a_redemption_confirmed_after_the_cut_off_is_refused(holder, fund, clock
     estimate = estimate_redemption(holder, fund)
     set_time(clock, holder, "2027-01-13T13:00")
     assert redeem_units(holder, fund, estimate).json["code"] == "FUND_TRADE_DATE_CHANGED"
+
+
+def test_a_feed_outage_is_logged_as_a_warning(app, simulator, run_jobs, clock, caplog):
+    create_fund(app, code="EQ9", name="Saham Barokah")
+    simulator.set_failure_mode("market_data", FailureMode.SERVER_ERROR)
+    clock.advance(days=1)
+
+    run_jobs("refresh_fund_navs")
+
+    assert {record.levelname for record in caplog.records if record.name == "wafira.jobs"} == {
+        "WARNING"
+    }
