@@ -24,6 +24,28 @@ def test_code_cannot_be_reused(start_sign_in, verify_otp, read_otp):
     assert verify_otp(start_sign_in(PHONE), code=used_code)["code"] == "OTP_INCORRECT"
 
 
+def test_code_for_another_purpose_is_refused(client, customer, start_sign_in, verify_otp, read_otp):
+    start_sign_in(customer.phone)
+    sign_in_code = read_otp(customer.phone)
+    pin_reset = client.post(
+        "/pin-resets", json={"phone": customer.phone, "deviceId": "first-device-0000"}
+    ).json
+
+    assert verify_otp(pin_reset, code=sign_in_code)["code"] == "OTP_INCORRECT"
+
+
+def test_verification_for_another_purpose_is_refused(
+    customer, start_sign_in, verify_otp, submit_pin
+):
+    sign_in = start_sign_in(customer.phone)
+    verify_otp(sign_in, customer.phone)
+    assert verify_otp(sign_in, customer.email)["step"] == "verified"
+
+    assert (
+        submit_pin("/pin-resets/complete", sign_in, "739152")["code"] == "VERIFICATION_STEP_INVALID"
+    )
+
+
 def test_five_wrong_attempts_end_the_code(start_sign_in, verify_otp, read_otp):
     verification = start_sign_in(PHONE)
     for _ in range(5):

@@ -89,11 +89,16 @@ def test_refused_inquiries_count_towards_the_rate_limit(inquire):
     assert codes[-2:] == ["BILL_CUSTOMER_NOT_FOUND", "RATE_LIMITED"]
 
 
-def test_inquiry_cannot_be_quoted_after_ten_minutes(inquire, request_quote, clock):
+@pytest.mark.parametrize(
+    ("elapsed_seconds", "expected"), [(599, None), (600, "BILL_INQUIRY_EXPIRED")]
+)
+def test_inquiry_can_be_quoted_for_ten_minutes(
+    inquire, request_quote, clock, elapsed_seconds, expected
+):
     inquiry = inquire()
-    clock.advance(minutes=10)
+    clock.advance(seconds=elapsed_seconds)
 
-    assert request_quote(inquiry, DECEMBER_BILL)["code"] == "BILL_INQUIRY_EXPIRED"
+    assert request_quote(inquiry, DECEMBER_BILL).get("code") == expected
 
 
 def test_quote_expires_with_its_inquiry(customer, inquire, request_quote, clock):

@@ -6,7 +6,7 @@ from tests.support.concurrency import run_concurrently
 from tests.support.qr import quote_qr_payment
 from wafira.partners import qris
 from wafira.partners.outcome import PartnerOutcome, PartnerStatus
-from wafira.payments import service
+from wafira.payments import service, settlement
 
 
 @pytest.fixture
@@ -73,6 +73,20 @@ def test_crash_before_the_partner_call_is_resent(customer, check_payments_after,
     check_payments_after(seconds=30)
 
     assert customer.get_payment(payment)["status"] == "success"
+
+
+def test_crash_after_the_partner_call_is_settled_without_a_resend(
+    customer, check_payments_after, monkeypatch
+):
+    with monkeypatch.context() as patch:
+        patch.setattr(settlement, "settle_payment", lambda *_: None)
+        payment = customer.pay_quote(quote_qr_payment(customer)).json
+    monkeypatch.delattr(qris, "send_payment")
+
+    check_payments_after(seconds=30)
+
+    assert (payment["status"], customer.get_payment(payment)["status"]) == ("pending", "success")
+    assert customer.get_balance() == 75_000
 
 
 def test_refusal_refunds_once(customer, pay_during_failure, check_payments_after):
