@@ -26,6 +26,7 @@ export * from './PinPad';
 export * from './PinPage';
 export * from './PinSheet';
 export * from './ProgressBar';
+export * from './QueryScreen';
 export * from './QueryView';
 export * from './Screen';
 export * from './ScreenHeader';

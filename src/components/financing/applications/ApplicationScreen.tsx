@@ -3,10 +3,17 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { RootScreenProps } from '../../../navigation/types';
 import { api, invalidatePath } from '../../../services/api';
-import { Button, Card, ErrorNotice, Notice, Screen, SectionHeader } from '../../common';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  Notice,
+  QueryScreen,
+  Screen,
+  SectionHeader,
+} from '../../common';
 import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { FigureCard } from '../components/FigureCard';
-import { QueryScreen } from '../components/QueryScreen';
 import { TermsDetails } from '../components/TermsDetails';
 import type { Application } from '../types';
 import { FORM_SCREENS, getProductTitle } from '../utils/products';

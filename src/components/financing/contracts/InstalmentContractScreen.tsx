@@ -12,12 +12,12 @@ import {
   ListRow,
   Notice,
   ProgressBar,
+  QueryScreen,
   Screen,
   Text,
 } from '../../common';
 import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { FigureCard } from '../components/FigureCard';
-import { QueryScreen } from '../components/QueryScreen';
 import { Schedule } from '../components/Schedule';
 import { SignedTermsRow } from '../components/SignedTermsRow';
 import type { InstalmentContract } from '../types';

@@ -14,10 +14,10 @@ import {
   Divider,
   ErrorNotice,
   FormAmountField,
+  QueryScreen,
   Screen,
 } from '../../common';
 import { PaymentSheet, usePaymentFlow } from '../../payment';
-import { QueryScreen } from '../components/QueryScreen';
 import type { Pawn } from '../types';
 
 export function PawnPartPaymentScreen({ route }: RootScreenProps<'PawnPartPayment'>) {

@@ -12,12 +12,12 @@ import {
   HeroCard,
   Notice,
   ProgressBar,
+  QueryScreen,
   Screen,
   Text,
 } from '../../common';
 import { usePaymentFlow } from '../../payment';
 import { ContinueFooter } from '../components/ContinueFooter';
-import { QueryScreen } from '../components/QueryScreen';
 import { getBondContract, getTermRows } from './presenters';
 
 type Order = Schemas['BondOrderResponse'];

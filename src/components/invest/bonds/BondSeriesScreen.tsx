@@ -20,12 +20,12 @@ import {
   FormTextField,
   HeroCard,
   Notice,
+  QueryScreen,
   Screen,
   Text,
 } from '../../common';
 import { usePaymentFlow } from '../../payment';
 import { ContinueFooter } from '../components/ContinueFooter';
-import { QueryScreen } from '../components/QueryScreen';
 import { getIncomeRows } from '../products';
 import { getBondContract, getTermRows } from './presenters';
 import { getOfferWindowRow, type Series } from './SeriesCard';

@@ -16,13 +16,13 @@ import {
   ErrorNotice,
   HeroCard,
   ListRow,
+  QueryScreen,
   Screen,
   SectionHeader,
   Text,
 } from '../../common';
 import { usePaymentFlow } from '../../payment';
 import { ContinueFooter } from '../components/ContinueFooter';
-import { QueryScreen } from '../components/QueryScreen';
 import { getDepositContract, getTermRows } from './presenters';
 import { RolloverCard } from './RolloverCard';
 

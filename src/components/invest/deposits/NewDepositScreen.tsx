@@ -16,6 +16,7 @@ import {
   DetailList,
   FieldFrame,
   FormAmountField,
+  QueryScreen,
   QueryView,
   Screen,
   Skeleton,
@@ -23,7 +24,6 @@ import {
 } from '../../common';
 import { usePaymentFlow } from '../../payment';
 import { ContinueFooter } from '../components/ContinueFooter';
-import { QueryScreen } from '../components/QueryScreen';
 import { formatTenor } from '../products';
 import { getDepositContract, getTermRows } from './presenters';
 import { RolloverCard } from './RolloverCard';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../hooks/useApiQuery';
 import type { Schemas } from '../../../services/api';
-import { Notice, Screen } from '../../common';
-import { QueryScreen } from '../components/QueryScreen';
+import { Notice, QueryScreen, Screen } from '../../common';
 
 export type Fund = Schemas['FundResponse'];
 

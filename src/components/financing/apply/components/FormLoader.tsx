@@ -2,8 +2,8 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApiQuery } from '../../../../hooks/useApiQuery';
-import { QueryScreen } from '../../components/QueryScreen';
 import type { Application, OrderOf, Product } from '../../types';
+import { QueryScreen } from '../../../common';
 
 export interface ApplicationFormProps<Name extends Product, Data> {
   options: Data;
