@@ -12,6 +12,11 @@ export class Refusal {
   ) {}
 }
 
+/** Answers each request with the next of `responses`. */
+export function answerInTurn<Response>(...responses: Response[]): () => Response | undefined {
+  return () => responses.shift();
+}
+
 export interface ReceivedRequest {
   route: string;
   query: Record<string, string>;

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { billResponses, createBillInquiry, createBillQuote } from '../../../dev/api/bills';
-import { Refusal } from '../../../dev/api/server';
+import { answerInTurn, Refusal } from '../../../dev/api/server';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 
 async function continueWithSavedStudent(responses) {
@@ -9,10 +9,6 @@ async function continueWithSavedStudent(responses) {
   await pressButton(/Kakak/);
   await pressButton('Continue');
   return api;
-}
-
-function answerInTurn(...responses) {
-  return () => responses.shift();
 }
 
 test('an inquiry that only the server holds expired is run again', async () => {

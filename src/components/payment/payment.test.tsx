@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createQuote } from '../../../dev/api/responses';
-import { Refusal } from '../../../dev/api/server';
+import { answerInTurn, Refusal } from '../../../dev/api/server';
 import { useFakeDevice } from '../../../dev/devices/fakeDevice';
 import { enterPin, pressButton, renderApp } from '../../../dev/testing/renderApp';
 
@@ -9,10 +9,6 @@ async function scanCode(responses = {}) {
   const api = await renderApp({ responses });
   await pressButton('QR Pay');
   return api;
-}
-
-function answerInTurn(...responses) {
-  return () => responses.shift();
 }
 
 test('one scan requests one quote', async () => {

@@ -2,15 +2,8 @@ import { StyleSheet } from 'react-native';
 import type { Schemas } from '../../../services/api';
 import { palettes, radii } from '../../../theme';
 import { formatPhoneNumber } from '../../../utils/formatNumbers';
+import { getInitials } from '../../../utils/initials';
 import { Column, HeroCard, Row, Text } from '../../common';
-
-function getInitials(fullName: string): string {
-  return fullName
-    .split(/\s+/, 2)
-    .map(([firstCharacter]) => firstCharacter)
-    .join('')
-    .toUpperCase();
-}
 
 export function ProfileCard({ profile }: { profile: Schemas['ProfileResponse'] }) {
   return (

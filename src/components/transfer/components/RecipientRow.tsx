@@ -1,6 +1,6 @@
 import { formatAccountNumber } from '../../../utils/formatNumbers';
+import { getInitials } from '../../../utils/initials';
 import { ListRow, type ListRowProps } from '../../common';
-import { getInitials } from '../utils/recipients';
 import { TextBadge } from './TextBadge';
 
 interface RecipientRowProps extends Pick<ListRowProps, 'onPress' | 'trailing'> {

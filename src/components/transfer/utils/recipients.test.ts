@@ -1,4 +1,4 @@
-import { getInitials, matchesSearch } from './recipients';
+import { matchesSearch } from './recipients';
 
 test.each(['', ' budi ', 'BCA santoso', '527 031-88'])('"%s" matches the recipient', (search) => {
   expect(matchesSearch(search, 'Budi Santoso', null, 'BCA', '5270318840')).toBe(true);
@@ -6,11 +6,4 @@ test.each(['', ' budi ', 'BCA santoso', '527 031-88'])('"%s" matches the recipie
 
 test('every word of a search must match', () => {
   expect(matchesSearch('budi mandiri', 'Budi Santoso', 'BCA')).toBe(false);
-});
-
-test.each([
-  ['Wulandari', 'W'],
-  ['raden roro dyah', 'RR'],
-])('the initials of %s are %s', (name, expected) => {
-  expect(getInitials(name)).toBe(expected);
 });

@@ -27,11 +27,3 @@ export function filterBeneficiaries(beneficiaries: Beneficiary[], search: string
     matchesSearch(search, item.name, item.nickname, item.bankName, item.accountNumber)
   );
 }
-
-export function getInitials(name: string): string {
-  const words = name.trim().split(/\s+/).slice(0, 2);
-  return words
-    .map(([initial]) => initial)
-    .join('')
-    .toUpperCase();
-}

@@ -3,7 +3,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { useNow } from '../../../hooks/useNow';
 import { Card, ListRow } from '../../common';
 import { usePrayerDay, type PrayerDay } from '../hooks/usePrayerDay';
-import { formatCountdown, formatLocationName, formatZonedTime } from '../utils/formatPrayer';
+import { formatDuration, formatLocationName, formatZonedTime } from '../utils/formatPrayer';
 import { PRAYER_ICONS } from './prayerIcons';
 
 /** Apart from the card, so that its tick does not calculate the timetable again. */
@@ -16,7 +16,7 @@ function NextPrayerRow({ location, nextPrayer: { name, time } }: PrayerDay) {
       icon={PRAYER_ICONS[name]}
       tone="success"
       title={`${t(`worship.times.${name}`)} ${formatZonedTime(time, location)}`}
-      subtitle={`${formatCountdown(time.getTime() - now)} · ${formatLocationName(location)}`}
+      subtitle={`${formatDuration(time.getTime() - now)} · ${formatLocationName(location)}`}
       onPress={() => navigation.navigate('Tabs', { screen: 'Worship' })}
     />
   );

@@ -3,14 +3,14 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
 import { HeroCard, Row, Text } from '../../common';
 import type { PrayerDay } from '../hooks/usePrayerDay';
-import { formatCountdown, formatHijriDate, formatLocalTime } from '../utils/formatPrayer';
+import { formatDuration, formatHijriDate, formatLocalTime } from '../utils/formatPrayer';
 import { getZoneLabel } from '../utils/localTime';
 
 /** The longest prayer name and its time fit one line of the large type from this width. */
 const MIN_WIDE_SCREEN_WIDTH = 360;
 
 function Countdown({ time }: { time: Date }) {
-  return <Text color="onHeroMuted">{formatCountdown(time.getTime() - useNow())}</Text>;
+  return <Text color="onHeroMuted">{formatDuration(time.getTime() - useNow())}</Text>;
 }
 
 export function NextPrayerHero({

@@ -42,7 +42,7 @@ export function formatHijriDate(
 }
 
 /** Rounds up to whole minutes, and never below one. */
-export function formatCountdown(remainingMilliseconds: number): string {
+export function formatDuration(remainingMilliseconds: number): string {
   const totalMinutes = Math.max(1, Math.ceil(remainingMilliseconds / 60_000));
   const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
   if (hours === 0) {

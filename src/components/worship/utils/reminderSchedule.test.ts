@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import '../../../i18n';
 import { DEFAULT_PRAYER_SETTING } from '../worshipStore';
-import { formatCountdown } from './formatPrayer';
+import { formatDuration } from './formatPrayer';
 import { planReminders } from './reminderSchedule';
 
 const NOW = Date.parse('2027-02-08T13:00+07:00');
@@ -53,5 +53,5 @@ test.each([
   [59.5 * 60_000, 'In 1 h'],
   [125 * 60_000, 'In 2 h 5 min'],
 ])('a countdown of %i ms reads "%s"', (milliseconds, expectedText) => {
-  expect(formatCountdown(milliseconds)).toBe(expectedText);
+  expect(formatDuration(milliseconds)).toBe(expectedText);
 });
