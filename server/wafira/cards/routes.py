@@ -21,9 +21,9 @@ from wafira.cards.schemas import (
 )
 from wafira.cards.sync import find_card, load_card, refresh_card
 from wafira.clock import get_business_date
-from wafira.database import db
 from wafira.errors import PartnerUnavailableError
 from wafira.partners import card_issuer
+from wafira.partners.lookup_limit import enforce_lookup_limit
 from wafira.payments.schemas import QuoteResponse
 
 router = Router("cards", authenticate_customer)
@@ -38,6 +38,7 @@ def get_stored_card() -> StoredCardResponse:
 
 @router.get("/card/dashboard")
 def get_card_dashboard() -> CardDashboard:
+    enforce_lookup_limit(get_customer_id())
     try:
         card, is_issuer_available = refresh_card(get_customer_id()), True
     except PartnerUnavailableError:
@@ -53,7 +54,7 @@ def get_card_dashboard() -> CardDashboard:
 @router.get("/card/transactions")
 def list_card_transactions(query: CardTransactionQuery) -> CardTransactionPage:
     card = load_card(get_customer_id())
-    db.session.commit()
+    enforce_lookup_limit(get_customer_id())
     page = card_issuer.fetch_transactions(
         card.customer_id, query.statement_id, query.cursor, query.limit
     )
@@ -73,7 +74,7 @@ def list_card_transactions(query: CardTransactionQuery) -> CardTransactionPage:
 @router.get("/card/statements")
 def list_card_statements(query: CardPageQuery) -> CardStatementPage:
     card = load_card(get_customer_id())
-    db.session.commit()
+    enforce_lookup_limit(get_customer_id())
     page = card_issuer.fetch_statements(card.customer_id, query.cursor, query.limit)
     items = [
         CardStatement(
@@ -117,4 +118,5 @@ def change_card_pin(body: CardPinChangeRequest) -> None:
 
 @router.post("/card/quotes")
 def create_card_quote(body: CardQuoteRequest) -> QuoteResponse:
+    enforce_lookup_limit(get_customer_id())
     return quote_card_payment(get_customer_id(), body)

@@ -1,6 +1,7 @@
 from wafira.api.router import Router
 from wafira.auth.sessions import authenticate_customer, get_customer_id
 from wafira.database import db
+from wafira.partners.lookup_limit import enforce_lookup_limit
 from wafira.payments.schemas import QuoteResponse
 from wafira.qr.images import IMAGE_LIMIT, read_code_from_image
 from wafira.qr.schemas import (
@@ -19,6 +20,7 @@ router = Router("qr", authenticate_customer)
 @router.post("/qr/decode")
 def decode_qr_code(body: QrDecodeRequest) -> QrMerchant:
     """Decode a merchant's QRIS code and confirm it with the acquirer."""
+    enforce_lookup_limit(get_customer_id())
     return look_up_merchant(body.payload)
 
 
@@ -33,4 +35,5 @@ def read_qr_image(form: QrImageForm) -> QrImageContent:
 @router.post("/qr/quotes")
 def create_qr_quote(body: QrQuoteRequest) -> QuoteResponse:
     """Price a QRIS payment, with its tip or merchant fee."""
+    enforce_lookup_limit(get_customer_id())
     return quote_qr_payment(get_customer_id(), body)
