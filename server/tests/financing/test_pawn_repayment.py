@@ -9,7 +9,9 @@ from tests.financing.helpers import (
     quote_and_pay,
 )
 from tests.support.gold import set_gold_price
+from wafira.database import db
 from wafira.financing.pawns.notices import send_pawn_notices
+from wafira.ledger.models import Account, AccountStatus
 
 REPAYMENT_QUOTES = "/financing/pawn-repayments/quotes"
 RENEWAL_QUOTES = "/financing/pawn-renewals/quotes"
@@ -125,6 +127,18 @@ def test_gold_is_not_sold_before_the_notice_is_sent(app, customer, advance_days)
         send_pawn_notices()
 
     assert "notice has not been sent" in order_sale(app, pawn_id).text
+    assert get_grams(customer) == (0, 0, 10)
+
+
+def test_gold_is_not_sold_while_the_account_is_frozen(app, customer, advance_days, run_jobs):
+    pawn_id = pawn_ten_grams(customer)
+    advance_days(135)
+    run_jobs("send_pawn_notices")
+    with app.app_context():
+        db.session.get_one(Account, customer.account_id).status = AccountStatus.FROZEN
+        db.session.commit()
+
+    assert "while an account is frozen" in order_sale(app, pawn_id).text
     assert get_grams(customer) == (0, 0, 10)
 
 

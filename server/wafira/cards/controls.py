@@ -3,8 +3,6 @@
 from datetime import timedelta
 from uuid import UUID
 
-import sqlalchemy as sa
-
 from wafira.api.schemas import LocalizedText
 from wafira.auth.errors import VerificationExpiredError
 from wafira.auth.models import Verification
@@ -19,8 +17,7 @@ from wafira.customers.locking import lock_customer
 from wafira.customers.models import Customer
 from wafira.customers.pin import check_pin_strength, keep_pin_reset_on_refusal, verify_pin
 from wafira.database import db
-from wafira.ledger.accounts import AccountFrozenError
-from wafira.ledger.models import Account, AccountStatus
+from wafira.ledger.accounts import AccountFrozenError, has_frozen_account
 from wafira.partners import card_issuer
 from wafira.partners.card_issuer import CardStateError, CardStatus
 from wafira.payments.limits import find_security_cap_end
@@ -36,10 +33,7 @@ def check_security_holds(customer_id: UUID) -> None:
     """Card spending passes neither the security cap nor an account's freeze, so both hold it."""
     if ends_at := find_security_cap_end(db.session.get_one(Customer, customer_id)):
         raise CardChangeOnHoldError("The security cap is running", ends_at=ends_at)
-    frozen_accounts = sa.select(Account.id).filter_by(
-        customer_id=customer_id, status=AccountStatus.FROZEN
-    )
-    if db.session.scalar(frozen_accounts):
+    if has_frozen_account(customer_id):
         raise AccountFrozenError("An account of the customer is frozen")
 
 

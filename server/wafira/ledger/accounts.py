@@ -30,6 +30,11 @@ def check_account_active(status: AccountStatus) -> None:
         raise AccountClosedError("Account is closed")
 
 
+def has_frozen_account(customer_id: UUID) -> bool:
+    is_frozen = (Account.customer_id == customer_id) & (Account.status == AccountStatus.FROZEN)
+    return bool(db.session.scalar(sa.select(sa.exists().where(is_frozen))))
+
+
 def generate_account_number() -> str:
     while True:
         number = f"7{secrets.randbelow(10**9):09d}"

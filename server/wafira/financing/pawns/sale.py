@@ -19,6 +19,7 @@ from wafira.gold.holdings import move_gold, remove_gold
 from wafira.gold.models import GoldBucket, GoldPrice
 from wafira.gold.prices import calculate_sell_value, get_tradable_gold_price
 from wafira.gold.trading import GOLD_TRADING
+from wafira.ledger.accounts import has_frozen_account
 from wafira.ledger.models import Direction, TransactionType
 from wafira.ledger.posting import Posting, TransactionDraft, record_transactions
 from wafira.money import format_rupiah
@@ -37,6 +38,8 @@ def find_sale_refusal(pawn: Pawn) -> str | None:
         )
     if find_sale_notice_time(pawn) is None:
         return "The sale notice has not been sent to the customer."
+    if has_frozen_account(pawn.customer_id):
+        return "The customer cannot repay while an account is frozen. Unfreeze it first."
     return None
 
 
