@@ -2,6 +2,7 @@
 
 import sqlalchemy as sa
 
+from tests.financing.helpers import give_plan
 from tests.support.console import StaffClient
 from tests.support.documents import create_image, upload_document
 from wafira.database import db
@@ -79,9 +80,10 @@ def find_financing(simulation, kind, is_match=lambda _: True):
     )
 
 
-def pawn_gold_plan(simulation, _customer):
-    customer, plan = find_financing(simulation, "instalment", lambda item: item["grams"])
-    apply_for_financing(simulation, customer, product="gold_pawn", planId=plan["id"])
+def pawn_gold_plan(simulation, customer):
+    """A plan can be pawned from 48 of 60 instalments, which is longer than a run lasts."""
+    plan_id = give_plan(customer, paid_count=simulation.choose_item([47, 48, 58]))
+    apply_for_financing(simulation, customer, product="gold_pawn", planId=plan_id)
 
 
 def service_contract(simulation, _customer):
