@@ -109,6 +109,8 @@ def enter_task_context(app: Flask, task_name: str) -> Iterator[None]:
     with app.app_context():
         try:
             yield
+        except PartnerUnavailableError as error:
+            logger.warning(error.message, extra={"task": task_name})
         except Exception:
             logger.exception("Task failed", extra={"task": task_name})
 
