@@ -30,8 +30,8 @@ from wafira.bills.schemas import (
 from wafira.bills.selection import list_required_item_ids, price_selection
 from wafira.bills.statements import Statement, fetch_statement
 from wafira.clock import get_business_date, get_current_time
+from wafira.customers.records import get_own_record
 from wafira.database import db, generate_id
-from wafira.errors import NotFoundError
 from wafira.ledger.schemas import TransactionResponse
 from wafira.payments.quotes import create_quote
 from wafira.payments.schemas import QuoteResponse
@@ -103,9 +103,7 @@ def is_inquiry_used(inquiry_id: UUID) -> bool:
 
 
 def get_payable_inquiry(customer_id: UUID, inquiry_id: UUID) -> BillInquiry:
-    inquiry = db.session.get(BillInquiry, inquiry_id)
-    if inquiry is None or inquiry.customer_id != customer_id:
-        raise NotFoundError(f"No inquiry {inquiry_id}")
+    inquiry = get_own_record(BillInquiry, customer_id, inquiry_id)
     if get_current_time() >= inquiry.expires_at or is_inquiry_used(inquiry_id):
         raise BillInquiryExpiredError(f"Inquiry {inquiry_id} has expired or already has a payment")
     return inquiry

@@ -9,9 +9,9 @@ from wafira.bonds.models import BondCouponPayment, BondOrder, BondOrderStatus, B
 from wafira.bonds.orders import SUKUK_SETTLEMENT
 from wafira.bonds.schemas import BondCouponDetails, BondRepaymentDetails
 from wafira.clock import get_business_date
+from wafira.customers.records import lock_record
 from wafira.database import db
 from wafira.investing.income import create_income_postings
-from wafira.investing.locking import load_under_customer_lock
 from wafira.investing.payouts import record_payout
 from wafira.jobs import process_rows
 from wafira.ledger.posting import Posting
@@ -59,7 +59,7 @@ def notify_allotment(order: BondOrder) -> None:
 
 
 def allot_bond_order(order_id: UUID) -> None:
-    order = load_under_customer_lock(BondOrder, order_id)
+    order = lock_record(BondOrder, order_id)
     if order.status is not BondOrderStatus.ORDERED or order.series.allotment_rate is None:
         return
     order.allotted_units = math.floor(order.units * order.series.allotment_rate)
@@ -100,7 +100,7 @@ def pay_coupon(order: BondOrder, number: int) -> None:
 
 
 def pay_due_coupons(order_id: UUID) -> None:
-    order = load_under_customer_lock(BondOrder, order_id)
+    order = lock_record(BondOrder, order_id)
     while order.next_coupon_date and order.next_coupon_date <= get_business_date():
         order.paid_coupon_count += 1
         pay_coupon(order, order.paid_coupon_count)

@@ -18,6 +18,7 @@ from wafira.bonds.models import (
     BondSeries,
 )
 from wafira.bonds.schemas import BondCancellationDetails, BondOrderDetails, BondTerms
+from wafira.customers.records import get_own_record
 from wafira.database import db
 from wafira.errors import NotFoundError
 from wafira.ledger.models import Direction, TransactionType
@@ -35,13 +36,6 @@ def get_series(series_id: UUID) -> BondSeries:
     if series is None:
         raise NotFoundError(f"No bond series {series_id}")
     return series
-
-
-def get_order(customer_id: UUID, order_id: UUID) -> BondOrder:
-    order = db.session.get(BondOrder, order_id, populate_existing=True)
-    if order is None or order.customer_id != customer_id:
-        raise NotFoundError(f"No bond order {order_id}")
-    return order
 
 
 def check_order(customer_id: UUID, series: BondSeries, units: int) -> None:
@@ -89,7 +83,7 @@ def quote_bond_order(customer_id: UUID, series_id: UUID, units: int) -> QuoteRes
 
 
 def get_cancellable_order(customer_id: UUID, order_id: UUID) -> BondOrder:
-    order = get_order(customer_id, order_id)
+    order = get_own_record(BondOrder, customer_id, order_id)
     if not order.is_cancellable:
         raise BondOrderNotCancellableError(
             f"Order {order_id} is {order.status}, and its offer is {order.series.status}"

@@ -5,7 +5,7 @@ from wafira.api.router import Router
 from wafira.api.schemas import IdPath
 from wafira.auth.sessions import authenticate_customer, get_customer_id
 from wafira.bonds.models import BondOrder, BondSeries
-from wafira.bonds.orders import get_order, get_series, quote_bond_cancellation, quote_bond_order
+from wafira.bonds.orders import get_series, quote_bond_cancellation, quote_bond_order
 from wafira.bonds.schemas import (
     BondEstimate,
     BondEstimateQuery,
@@ -15,6 +15,7 @@ from wafira.bonds.schemas import (
     BondSeriesList,
     BondSeriesResponse,
 )
+from wafira.customers.records import get_own_record
 from wafira.database import db
 from wafira.payments.schemas import QuoteResponse
 
@@ -62,7 +63,7 @@ def list_bond_orders(query: PageQuery) -> BondOrderPage:
 @router.get("/bonds/orders/<id>")
 def read_bond_order(path: IdPath) -> BondOrderResponse:
     """Return one order with its terms."""
-    return BondOrderResponse.model_validate(get_order(get_customer_id(), path.id))
+    return BondOrderResponse.model_validate(get_own_record(BondOrder, get_customer_id(), path.id))
 
 
 @router.post("/bonds/orders/<id>/cancellation-quotes")

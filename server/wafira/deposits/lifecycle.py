@@ -9,11 +9,11 @@ from dateutil.relativedelta import relativedelta
 from wafira.api.schemas import LocalizedText
 from wafira.clock import get_business_date
 from wafira.context import get_config
+from wafira.customers.records import lock_record
 from wafira.database import db
 from wafira.deposits.models import Deposit, DepositProfitShare, DepositStatus
 from wafira.deposits.schemas import DepositPrincipalDetails
 from wafira.deposits.settings import DepositSettings
-from wafira.investing.locking import load_under_customer_lock
 from wafira.investing.payouts import record_payout
 from wafira.jobs import process_rows
 from wafira.ledger.accounts import get_account
@@ -112,7 +112,7 @@ def complete_month(deposit: Deposit, due_date: date) -> None:
 
 def advance_deposit(deposit_id: UUID) -> None:
     """Complete every month that has ended. The principal never waits for the pool income."""
-    deposit = load_under_customer_lock(Deposit, deposit_id)
+    deposit = lock_record(Deposit, deposit_id)
     while deposit.next_profit_date and deposit.next_profit_date <= get_business_date():
         complete_month(deposit, deposit.next_profit_date)
 

@@ -6,6 +6,7 @@ from dateutil.relativedelta import relativedelta
 
 from wafira.clock import get_business_date
 from wafira.context import get_config
+from wafira.customers.records import get_own_record
 from wafira.database import db
 from wafira.deposits.lifecycle import advance_deposit, close_deposit, draft_principal_move
 from wafira.deposits.models import Deposit, DepositStatus
@@ -17,7 +18,7 @@ from wafira.deposits.schemas import (
     DepositWithdrawalDetails,
 )
 from wafira.deposits.settings import DepositSettings
-from wafira.errors import ApiError, NotFoundError
+from wafira.errors import ApiError
 from wafira.ledger.accounts import check_account_active, get_account, open_account
 from wafira.ledger.models import AccountType, Direction, TransactionType
 from wafira.ledger.posting import INTERNAL_CLEARING, Posting
@@ -32,16 +33,9 @@ class DepositEndedError(ApiError):
     status = 409
 
 
-def get_deposit(customer_id: UUID, deposit_id: UUID) -> Deposit:
-    deposit = db.session.get(Deposit, deposit_id)
-    if deposit is None or deposit.customer_id != customer_id:
-        raise NotFoundError(f"No deposit {deposit_id}")
-    return deposit
-
-
 def lock_active_deposit(customer_id: UUID, deposit_id: UUID) -> Deposit:
     """Complete the ended months first, so that a late job costs the customer no profit share."""
-    deposit = get_deposit(customer_id, deposit_id)
+    deposit = get_own_record(Deposit, customer_id, deposit_id)
     advance_deposit(deposit.id)
     if deposit.status is not DepositStatus.ACTIVE:
         raise DepositEndedError(f"Deposit {deposit_id} is {deposit.status}")

@@ -7,12 +7,12 @@ import sqlalchemy as sa
 
 from wafira.api.schemas import LocalizedText
 from wafira.context import get_config
+from wafira.customers.records import lock_record
 from wafira.database import db
 from wafira.deposits.models import Deposit, DepositProfitShare, PoolIncome
 from wafira.deposits.schemas import DepositEstimate, DepositProfitDetails
 from wafira.deposits.settings import DepositSettings
 from wafira.investing.income import TaxedIncome, create_income_postings, withhold_tax
-from wafira.investing.locking import load_under_customer_lock
 from wafira.investing.payouts import record_payout
 from wafira.jobs import process_rows
 
@@ -36,7 +36,7 @@ def estimate_profit(principal: int, ratio: Decimal) -> DepositEstimate | None:
 
 
 def pay_profit_share(share_id: UUID) -> None:
-    share = load_under_customer_lock(DepositProfitShare, share_id)
+    share = lock_record(DepositProfitShare, share_id)
     if share.net_amount is not None:
         return
     deposit = db.session.get_one(Deposit, share.deposit_id)

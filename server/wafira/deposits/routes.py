@@ -4,11 +4,11 @@ from wafira.api.paging import PageQuery, fetch_page
 from wafira.api.router import Router
 from wafira.api.schemas import IdPath
 from wafira.auth.sessions import authenticate_customer, get_customer_id
+from wafira.customers.records import get_own_record
 from wafira.database import db
 from wafira.deposits.models import Deposit, DepositProfitShare
 from wafira.deposits.orders import (
     describe_terms,
-    get_deposit,
     lock_active_deposit,
     quote_deposit_placement,
     quote_deposit_withdrawal,
@@ -58,7 +58,7 @@ def list_deposits(query: PageQuery) -> DepositPage:
 @router.get("/deposits/<id>")
 def read_deposit(path: IdPath) -> DepositDetailResponse:
     """Return one deposit with its latest profit shares."""
-    deposit = get_deposit(get_customer_id(), path.id)
+    deposit = get_own_record(Deposit, get_customer_id(), path.id)
     shares = db.session.scalars(
         sa.select(DepositProfitShare)
         .where(DepositProfitShare.deposit_id == deposit.id)

@@ -9,6 +9,7 @@ from wafira.api.schemas import LocalizedText
 from wafira.clock import get_current_time
 from wafira.database import db
 from wafira.financing.errors import ApplicationStatusError
+from wafira.financing.events import publish_financing_change
 from wafira.financing.models import (
     OPEN_STATUSES,
     UNDECIDED_STATUSES,
@@ -17,7 +18,6 @@ from wafira.financing.models import (
 )
 from wafira.financing.models import FinancingApplicationStatus as Status
 from wafira.financing.products import PRODUCT_NAMES
-from wafira.financing.records import publish_financing_change
 from wafira.financing.terms import ORDER_ADAPTER, GoldPawnOrder
 from wafira.gold.holdings import move_gold
 from wafira.gold.models import GoldBucket

@@ -6,11 +6,11 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from wafira.api.schemas import LocalizedText
+from wafira.customers.records import lock_record
 from wafira.database import db
 from wafira.funds.models import FundHolding, FundNav, FundOrder, FundOrderSide
 from wafira.funds.orders import FUND_SETTLEMENT, calculate_units
 from wafira.funds.schemas import FundRedemptionDetails
-from wafira.investing.locking import load_under_customer_lock
 from wafira.investing.payouts import record_payout
 from wafira.jobs import process_rows
 from wafira.ledger.posting import Posting
@@ -56,7 +56,7 @@ def settle_redemption(order: FundOrder, holding: FundHolding, nav: Decimal) -> N
 
 
 def settle_fund_order(order_id: UUID) -> None:
-    order = load_under_customer_lock(FundOrder, order_id)
+    order = lock_record(FundOrder, order_id)
     if order.nav is not None:
         return
     nav = db.session.scalars(

@@ -1,7 +1,5 @@
 """The customer's side of `notifications`, which cannot hold routes because `auth` imports it."""
 
-from uuid import UUID
-
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 
@@ -10,8 +8,8 @@ from wafira.api.router import Router
 from wafira.api.schemas import IdPath
 from wafira.auth.sessions import authenticate_customer, get_customer_id
 from wafira.clock import get_current_time
+from wafira.customers.records import get_own_record
 from wafira.database import db
-from wafira.errors import NotFoundError
 from wafira.inbox.schemas import (
     NotificationPage,
     NotificationResponse,
@@ -24,13 +22,6 @@ from wafira.notifications.models import MutedCategory, Notification
 router = Router("inbox", authenticate_customer)
 
 MAX_UNREAD_COUNT = 100
-
-
-def load_notification(notification_id: UUID) -> Notification:
-    notification = db.session.get(Notification, notification_id)
-    if notification is None or notification.customer_id != get_customer_id():
-        raise NotFoundError(f"No notification {notification_id}")
-    return notification
 
 
 def is_unread() -> sa.ColumnElement[bool]:
@@ -60,12 +51,14 @@ def mark_all_notifications_read() -> None:
 
 @router.get("/notifications/<id>")
 def get_notification(path: IdPath) -> NotificationResponse:
-    return NotificationResponse.model_validate(load_notification(path.id))
+    return NotificationResponse.model_validate(
+        get_own_record(Notification, get_customer_id(), path.id)
+    )
 
 
 @router.post("/notifications/<id>/read")
 def mark_notification_read(path: IdPath) -> None:
-    notification = load_notification(path.id)
+    notification = get_own_record(Notification, get_customer_id(), path.id)
     notification.read_at = notification.read_at or get_current_time()
 
 

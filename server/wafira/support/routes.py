@@ -4,8 +4,7 @@ from wafira.api.paging import fetch_page
 from wafira.api.router import Router
 from wafira.api.schemas import IdPath
 from wafira.auth.sessions import authenticate_customer, get_customer_id
-from wafira.database import db
-from wafira.errors import NotFoundError
+from wafira.customers.records import get_own_record
 from wafira.support.models import SupportCase
 from wafira.support.schemas import (
     SupportCasePage,
@@ -33,7 +32,5 @@ def list_support_cases(query: SupportCaseQuery) -> SupportCasePage:
 
 @router.get("/support/cases/<id>")
 def get_support_case(path: IdPath) -> SupportCaseResponse:
-    case = db.session.get(SupportCase, path.id)
-    if case is None or case.customer_id != get_customer_id():
-        raise NotFoundError(f"No support case {path.id}")
+    case = get_own_record(SupportCase, get_customer_id(), path.id)
     return SupportCaseResponse.model_validate(case)

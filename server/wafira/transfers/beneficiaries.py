@@ -44,13 +44,6 @@ def load_beneficiaries(customer_id: UUID) -> BeneficiaryList:
     )
 
 
-def get_beneficiary(customer_id: UUID, beneficiary_id: UUID) -> Beneficiary:
-    beneficiary = db.session.get(Beneficiary, beneficiary_id)
-    if beneficiary is None or beneficiary.customer_id != customer_id:
-        raise NotFoundError(f"No beneficiary {beneficiary_id}")
-    return beneficiary
-
-
 def save_beneficiary(customer_id: UUID, request: BeneficiaryRequest) -> Beneficiary:
     """Saving an account again keeps its nickname, unless the request has a new one."""
     recipient = look_up_recipient(customer_id, request, TransferSettings.load_current())

@@ -1,16 +1,17 @@
 from wafira.api.router import Router
 from wafira.api.schemas import IdPath
 from wafira.auth.sessions import authenticate_customer, get_customer_id
+from wafira.customers.records import get_own_record
 from wafira.database import db
 from wafira.payments.schemas import QuoteResponse
 from wafira.transfers.banks import OTHER_BANKS, get_own_bank
 from wafira.transfers.beneficiaries import (
     describe_beneficiary,
-    get_beneficiary,
     load_beneficiaries,
     save_beneficiary,
 )
 from wafira.transfers.limits import TransferSettings, get_remaining_limit
+from wafira.transfers.models import Beneficiary
 from wafira.transfers.recipients import look_up_recipient
 from wafira.transfers.schemas import (
     BankList,
@@ -71,7 +72,7 @@ def create_beneficiary(body: BeneficiaryRequest) -> BeneficiaryResponse:
 @router.put("/beneficiaries/<id>")
 def update_beneficiary(path: IdPath, body: BeneficiaryUpdate) -> BeneficiaryResponse:
     """Set or clear a beneficiary's nickname."""
-    beneficiary = get_beneficiary(get_customer_id(), path.id)
+    beneficiary = get_own_record(Beneficiary, get_customer_id(), path.id)
     beneficiary.nickname = body.nickname
     return describe_beneficiary(beneficiary)
 
@@ -79,4 +80,4 @@ def update_beneficiary(path: IdPath, body: BeneficiaryUpdate) -> BeneficiaryResp
 @router.delete("/beneficiaries/<id>")
 def delete_beneficiary(path: IdPath) -> None:
     """Remove a beneficiary from the saved and recent lists."""
-    db.session.delete(get_beneficiary(get_customer_id(), path.id))
+    db.session.delete(get_own_record(Beneficiary, get_customer_id(), path.id))

@@ -5,6 +5,7 @@ from uuid import UUID
 from wafira.clock import get_current_time
 from wafira.context import get_config
 from wafira.customers.models import Customer
+from wafira.customers.records import get_own_record
 from wafira.database import db
 from wafira.financing.applications.schemas import (
     DealerPaymentDetails,
@@ -23,7 +24,6 @@ from wafira.financing.models import (
     InstalmentContractStatus,
 )
 from wafira.financing.pawns.service import open_pawn
-from wafira.financing.records import get_own_record
 from wafira.financing.terms import ORDER_ADAPTER, FinancingTerms, PawnTerms, VehicleOrder
 from wafira.financing.transitions import change_status
 from wafira.gold.trading import GOLD_QUOTE_LIFETIME, GOLD_TRADING

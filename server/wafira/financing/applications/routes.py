@@ -1,6 +1,7 @@
 from wafira.api.router import Router
 from wafira.api.schemas import IdPath
 from wafira.auth.sessions import authenticate_customer, get_customer_id
+from wafira.customers.records import get_own_record
 from wafira.financing.applications.acceptance import quote_acceptance
 from wafira.financing.applications.pawn_pricing import list_pawn_collateral
 from wafira.financing.applications.schemas import (
@@ -23,7 +24,6 @@ from wafira.financing.applications.service import (
 )
 from wafira.financing.applications.views import describe_catalog, list_applications, list_financings
 from wafira.financing.models import FinancingApplication
-from wafira.financing.records import get_own_record
 from wafira.payments.schemas import QuoteResponse
 
 router = Router("financing_applications", authenticate_customer)

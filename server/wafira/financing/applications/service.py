@@ -7,6 +7,7 @@ import sqlalchemy as sa
 
 from wafira.clock import get_current_time
 from wafira.customers.locking import lock_customer
+from wafira.customers.records import get_own_record, lock_record
 from wafira.database import db
 from wafira.documents.models import DocumentType
 from wafira.documents.service import get_document
@@ -23,7 +24,6 @@ from wafira.financing.errors import ApplicationAlreadyOpenError
 from wafira.financing.models import OPEN_STATUSES, FinancingApplication, FinancingProduct
 from wafira.financing.models import FinancingApplicationStatus as Status
 from wafira.financing.products import PRODUCT_NAMES
-from wafira.financing.records import get_own_record, lock_record
 from wafira.financing.terms import FinancingOrder, FinancingTerms, GoldPawnOrder, PawnTerms
 from wafira.financing.transitions import (
     REVIEW_KIND,

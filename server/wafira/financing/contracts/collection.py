@@ -8,6 +8,7 @@ from wafira.clock import get_business_date
 from wafira.context import get_config
 from wafira.customers.locking import lock_customer
 from wafira.customers.pin import keep_pin_reset_on_refusal, verify_pin
+from wafira.customers.records import lock_record
 from wafira.database import generate_id
 from wafira.financing.contracts.payments import describe_instalment_payment
 from wafira.financing.contracts.schemas import AutomaticDebitRequest
@@ -16,10 +17,10 @@ from wafira.financing.contracts.service import (
     get_next_instalment,
     pay_instalment,
 )
+from wafira.financing.events import publish_financing_change
 from wafira.financing.formatting import format_date
 from wafira.financing.models import FinancingSchedule, InstalmentContract
 from wafira.financing.products import PRODUCT_NAMES
-from wafira.financing.records import lock_record, publish_financing_change
 from wafira.jobs import process_rows
 from wafira.ledger.accounts import check_account_active, get_account
 from wafira.ledger.models import AccountStatus, AccountType, Direction, TransactionType

@@ -1,6 +1,7 @@
 from wafira.api.router import Router
 from wafira.api.schemas import IdPath
 from wafira.auth.sessions import authenticate_customer, get_customer_id
+from wafira.customers.records import get_own_record
 from wafira.financing.contracts.collection import start_automatic_debit, stop_automatic_debit
 from wafira.financing.contracts.payments import quote_early_settlement, quote_instalment
 from wafira.financing.contracts.schemas import (
@@ -11,7 +12,6 @@ from wafira.financing.contracts.schemas import (
 )
 from wafira.financing.contracts.views import describe_contract
 from wafira.financing.models import InstalmentContract
-from wafira.financing.records import get_own_record
 from wafira.payments.schemas import QuoteResponse
 
 router = Router("financing_contracts", authenticate_customer)

@@ -7,17 +7,18 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from wafira.clock import get_business_date
+from wafira.customers.records import get_own_record
 from wafira.database import db
 from wafira.financing.bank_accounts import FINANCING_RECEIVABLE, MARGIN_INCOME
 from wafira.financing.contracts.schemas import EarlySettlement
 from wafira.financing.errors import FinancingClosedError
+from wafira.financing.events import publish_financing_change
 from wafira.financing.models import (
     FinancingApplication,
     FinancingSchedule,
     InstalmentContract,
     InstalmentContractStatus,
 )
-from wafira.financing.records import get_own_record, publish_financing_change
 from wafira.financing.schedule import (
     calculate_due_date,
     calculate_unearned_margin,

@@ -1,6 +1,7 @@
 from wafira.api.router import Router
 from wafira.api.schemas import IdPath
 from wafira.auth.sessions import authenticate_customer, get_customer_id
+from wafira.customers.records import get_own_record
 from wafira.financing.models import Pawn
 from wafira.financing.pawns.payments import quote_pawn_renewal, quote_pawn_repayment
 from wafira.financing.pawns.schemas import (
@@ -9,7 +10,6 @@ from wafira.financing.pawns.schemas import (
     PawnResponse,
 )
 from wafira.financing.pawns.views import describe_pawn
-from wafira.financing.records import get_own_record
 from wafira.payments.schemas import QuoteResponse
 
 router = Router("financing_pawns", authenticate_customer)

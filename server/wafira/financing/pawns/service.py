@@ -4,9 +4,11 @@ from datetime import date
 from uuid import UUID
 
 from wafira.clock import get_business_date
+from wafira.customers.records import get_own_record
 from wafira.database import db
 from wafira.financing.bank_accounts import PAWN_RECEIVABLE, STORAGE_FEE_INCOME
 from wafira.financing.errors import FinancingClosedError
+from wafira.financing.events import publish_financing_change
 from wafira.financing.models import (
     UNPAID_PAWN_STATUSES,
     FinancingApplication,
@@ -22,7 +24,6 @@ from wafira.financing.pawn_rules import (
     list_started_periods,
 )
 from wafira.financing.pawns.schemas import PawnDebt
-from wafira.financing.records import get_own_record, publish_financing_change
 from wafira.financing.terms import PawnTerms
 from wafira.ledger.posting import Posting
 
