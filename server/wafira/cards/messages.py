@@ -2,6 +2,7 @@
 
 from wafira.api.schemas import LocalizedText
 from wafira.cards.models import Card
+from wafira.formatting import format_date
 from wafira.money import format_rupiah
 from wafira.notifications.models import NotificationCategory
 from wafira.notifications.service import AppLink, notify_customer
@@ -58,7 +59,7 @@ def notify_card_transaction(card: Card, transaction: IssuerTransaction) -> None:
 
 def notify_bill(card: Card, title: LocalizedText) -> None:
     bill, minimum = format_rupiah(card.bill_amount), format_rupiah(card.min_payment)
-    due_date = f"{card.due_date:%d/%m/%Y}"
+    due_date = format_date(card.due_date)
     body = LocalizedText(
         en=f"{bill} is due on {due_date}. The minimum payment is {minimum}.",
         id=f"{bill} jatuh tempo pada {due_date}. Pembayaran minimum {minimum}.",

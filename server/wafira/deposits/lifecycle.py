@@ -14,6 +14,7 @@ from wafira.database import db
 from wafira.deposits.models import Deposit, DepositProfitShare, DepositStatus
 from wafira.deposits.schemas import DepositPrincipalDetails
 from wafira.deposits.settings import DepositSettings
+from wafira.formatting import format_decimal
 from wafira.investing.payouts import record_payout
 from wafira.jobs import process_rows
 from wafira.ledger.accounts import get_account
@@ -73,10 +74,7 @@ def renew_deposit(deposit: Deposit) -> None:
     deposit.maturity_date = deposit.calculate_anniversary(
         deposit.elapsed_month_count + deposit.tenor_months
     )
-    principal, percent = (
-        format_rupiah(deposit.principal),
-        f"{(deposit.ratio * 100).normalize():f}".replace(".", ","),
-    )
+    principal, percent = format_rupiah(deposit.principal), format_decimal(deposit.ratio * 100)
     notify_customer(
         deposit.customer_id,
         NotificationCategory.TRANSACTION,

@@ -137,7 +137,7 @@ def check_merchant_payment(fields: Fields) -> None:
         raise create_damaged_error("no merchant template in tags 26-51")
 
 
-def parse_rupiah(fields: Fields, tag: str) -> int:
+def parse_amount_tag(fields: Fields, tag: str) -> int:
     """Three zeros after the point could be a thousands group, so at most two are accepted."""
     match = re.fullmatch(r"([0-9]+)(\.0{0,2})?", fields.get(tag, ""))
     if match is None or int(match[1]) == 0:
@@ -185,9 +185,9 @@ def decode_qris(payload: str) -> QrisCode:
         merchant_city=parse_required_text(fields, CITY_TAG),
         nmid=parse_nmid(fields),
         is_dynamic=fields.get(INITIATION_TAG) == "12",
-        amount=parse_rupiah(fields, AMOUNT_TAG) if AMOUNT_TAG in fields else None,
+        amount=parse_amount_tag(fields, AMOUNT_TAG) if AMOUNT_TAG in fields else None,
         tip_mode=tip_mode,
-        fixed_fee=parse_rupiah(fields, FIXED_FEE_TAG) if tip_mode is TipMode.FIXED else None,
+        fixed_fee=parse_amount_tag(fields, FIXED_FEE_TAG) if tip_mode is TipMode.FIXED else None,
         fee_percentage=parse_fee_percentage(fields) if tip_mode is TipMode.PERCENTAGE else None,
         terminal=terminal or None,
     )

@@ -14,12 +14,12 @@ from wafira.console.queries import count_rows, fetch_requested_page, get_record_
 from wafira.customers.models import Customer
 from wafira.customers.records import lock_record
 from wafira.database import db
-from wafira.financing.formatting import format_grams
 from wafira.financing.models import Pawn, PawnStatus
 from wafira.financing.pawn_rules import get_first_sale_date
 from wafira.financing.pawns.notices import find_sale_notice_time
 from wafira.financing.pawns.sale import find_sale_refusal, price_sale, sell_pawned_gold
 from wafira.financing.pawns.views import describe_pawn, summarize_pawn
+from wafira.formatting import format_grams
 from wafira.gold.prices import find_latest_gold_price
 
 

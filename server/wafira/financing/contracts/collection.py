@@ -18,9 +18,9 @@ from wafira.financing.contracts.service import (
     pay_instalment,
 )
 from wafira.financing.events import publish_financing_change
-from wafira.financing.formatting import format_date
 from wafira.financing.models import FinancingSchedule, InstalmentContract
 from wafira.financing.products import PRODUCT_NAMES
+from wafira.formatting import format_date
 from wafira.jobs import process_rows
 from wafira.ledger.accounts import check_account_active, get_account
 from wafira.ledger.models import AccountStatus, AccountType, Direction, TransactionType

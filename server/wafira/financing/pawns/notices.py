@@ -10,10 +10,10 @@ from wafira.clock import get_business_date
 from wafira.customers.records import lock_record
 from wafira.database import db
 from wafira.financing.events import publish_financing_change
-from wafira.financing.formatting import format_date, format_grams
 from wafira.financing.models import Pawn
 from wafira.financing.pawn_rules import get_first_sale_date, get_next_notice_date
 from wafira.financing.pawns.service import calculate_debt
+from wafira.formatting import format_date, format_grams
 from wafira.jobs import process_rows
 from wafira.money import format_rupiah
 from wafira.notifications.models import NotificationCategory, OutboundMessage

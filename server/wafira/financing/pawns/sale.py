@@ -5,7 +5,6 @@ from wafira.clock import get_business_date
 from wafira.context import get_config
 from wafira.database import generate_id
 from wafira.financing.errors import PawnSaleRefusedError
-from wafira.financing.formatting import format_date, format_grams
 from wafira.financing.models import Pawn, PawnEntryKind, PawnStatus
 from wafira.financing.pawn_rules import (
     allocate_repayment,
@@ -15,6 +14,7 @@ from wafira.financing.pawn_rules import (
 from wafira.financing.pawns.notices import find_sale_notice_time, notify_about_pawn
 from wafira.financing.pawns.schemas import PawnSaleDetails
 from wafira.financing.pawns.service import add_entry, calculate_debt, reduce_debt
+from wafira.formatting import format_date, format_grams
 from wafira.gold.holdings import move_gold, remove_gold
 from wafira.gold.models import GoldBucket, GoldPrice
 from wafira.gold.prices import calculate_sell_value, get_tradable_gold_price
