@@ -6,6 +6,7 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from wafira.api.paging import fetch_page
+from wafira.batch_deletion import delete_in_batches
 from wafira.bills.catalog import get_biller, get_enabled_biller, normalize_customer_number
 from wafira.bills.errors import (
     NO_OPEN_BILL_ERRORS,
@@ -157,8 +158,5 @@ def fetch_payment_page(customer_id: UUID, query: BillPaymentQuery) -> BillPaymen
 
 
 def delete_old_bill_inquiries() -> None:
-    db.session.execute(
-        sa.delete(BillInquiry).where(
-            BillInquiry.expires_at < get_current_time() - INQUIRY_RETENTION
-        )
-    )
+    expired_before = get_current_time() - INQUIRY_RETENTION
+    delete_in_batches(BillInquiry.id, BillInquiry.expires_at < expired_before)

@@ -1,27 +1,17 @@
 """Deletes short-lived rows once nothing can refer to them."""
 
 from datetime import timedelta
-from typing import Any
 
 import sqlalchemy as sa
-from sqlalchemy.orm import InstrumentedAttribute
 
 from wafira.auth.models import Verification
+from wafira.batch_deletion import delete_in_batches
 from wafira.clock import get_current_time
-from wafira.database import db
 from wafira.ledger.models import Transaction
 from wafira.payments.models import Quote
 from wafira.rate_limits import RateLimitCounter
 
 RETENTION = timedelta(days=1)
-BATCH_SIZE = 5_000
-
-
-def delete_in_batches(key: InstrumentedAttribute[Any], condition: sa.ColumnElement[bool]) -> None:
-    batch = sa.select(key).where(condition).limit(BATCH_SIZE).with_for_update(skip_locked=True)
-    statement = sa.delete(key.class_).where(key.in_(batch)).returning(key)
-    while db.session.execute(statement, execution_options={"synchronize_session": False}).all():
-        db.session.commit()
 
 
 def delete_expired_rows() -> None:
