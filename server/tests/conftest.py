@@ -15,6 +15,7 @@ from dev.simulator.partners.messaging import Outbox
 from dev.simulator.server import find_free_port, start_simulator
 from tests.support.client import CustomerClient
 from tests.support.clock import START_TIME, FakeClock
+from tests.support.console import StaffClient
 from wafira.app import create_app
 from wafira.auth.sessions import start_session
 from wafira.database import db
@@ -108,6 +109,16 @@ def create_customer(app):
 @pytest.fixture
 def customer(create_customer):
     return create_customer(balance=100_000)
+
+
+@pytest.fixture
+def administrator(app):
+    return StaffClient(app, "administrator")
+
+
+@pytest.fixture
+def reviewer(app):
+    return StaffClient(app, "reviewer", "Bayu Pratama")
 
 
 @pytest.fixture

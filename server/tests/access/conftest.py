@@ -1,3 +1,3 @@
-from tests.onboarding.conftest import applicant, reviewer, verifier
+from tests.onboarding.conftest import applicant, verifier
 
-__all__ = ["applicant", "reviewer", "verifier"]
+__all__ = ["applicant", "verifier"]

@@ -1,7 +1,5 @@
 import pytest
 
-from tests.support.console import StaffClient
-
 CAMPAIGN_FIELDS = {
     "title-en": "Books",
     "title-id": "Buku",
@@ -11,11 +9,6 @@ CAMPAIGN_FIELDS = {
     "target": "1.250.000",
     "is_active": "y",
 }
-
-
-@pytest.fixture
-def administrator(app):
-    return StaffClient(app)
 
 
 @pytest.fixture

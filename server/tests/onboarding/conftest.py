@@ -1,6 +1,5 @@
 import pytest
 
-from tests.support.console import StaffClient
 from tests.support.onboarding import Applicant
 from tests.support.verifications import Verifier
 
@@ -13,8 +12,3 @@ def verifier(client, simulator):
 @pytest.fixture
 def applicant(app, verifier):
     return Applicant(app, verifier)
-
-
-@pytest.fixture
-def reviewer(app):
-    return StaffClient(app, "reviewer")

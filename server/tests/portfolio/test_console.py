@@ -21,23 +21,18 @@ SERIES_FORM = {
 
 
 @pytest.fixture
-def staff(app):
-    return StaffClient(app)
-
-
-@pytest.fixture
 def customer(create_customer):
     return create_customer(balance=10_000_000)
 
 
 @pytest.mark.parametrize("path", ["bond-series", "pool-income", "funds", "gold-price"])
-def test_product_pages_are_for_administrators(app, staff, path):
-    assert staff.get(f"/console/{path}").status_code == 200
+def test_product_pages_are_for_administrators(app, administrator, path):
+    assert administrator.get(f"/console/{path}").status_code == 200
     assert StaffClient(app, "reviewer").get(f"/console/{path}").status_code == 403
 
 
-def test_a_new_series_is_offered_and_audited(app, staff, customer):
-    staff.post("/console/bond-series/new", **SERIES_FORM)
+def test_a_new_series_is_offered_and_audited(app, administrator, customer):
+    administrator.post("/console/bond-series/new", **SERIES_FORM)
     [series] = customer.get("/bonds/series").json["items"]
     assert (Decimal(series["couponRate"]), series["status"]) == (Decimal("0.063"), "open")
     assert len(list_audit_events(app, "bond_series.created")) == 1
@@ -52,14 +47,17 @@ def test_a_new_series_is_offered_and_audited(app, staff, customer):
         ({"coupon_rate": "63"}, "from 0.1 to 30"),
     ],
 )
-def test_invalid_terms_name_their_fault(staff, change, message):
-    assert message in staff.post("/console/bond-series/new", **SERIES_FORM | change).text
+def test_invalid_terms_name_their_fault(administrator, change, message):
+    assert message in administrator.post("/console/bond-series/new", **SERIES_FORM | change).text
 
 
-def test_a_series_with_an_order_keeps_its_terms(app, staff, customer):
+def test_a_series_with_an_order_keeps_its_terms(app, administrator, customer):
     series = create_series(app)
     pay_order(customer, "/bonds/quotes", seriesId=str(series.id), units=1)
-    assert "keeps its terms" in staff.post(f"/console/bond-series/{series.id}", **SERIES_FORM).text
+    assert (
+        "keeps its terms"
+        in administrator.post(f"/console/bond-series/{series.id}", **SERIES_FORM).text
+    )
 
 
 def test_a_series_is_allotted_once_and_only_after_its_offer(app, customer, clock, run_jobs):
@@ -81,10 +79,12 @@ def test_a_series_is_allotted_once_and_only_after_its_offer(app, customer, clock
     ("month", "message"),
     [("2026-12", "Pool income saved"), ("2027-01", "after the month has ended")],
 )
-def test_pool_income_is_for_an_ended_month(staff, month, message):
+def test_pool_income_is_for_an_ended_month(administrator, month, message):
     assert (
         message
-        in staff.post("/console/pool-income/new", month=month, income_per_thousand="11,57").text
+        in administrator.post(
+            "/console/pool-income/new", month=month, income_per_thousand="11,57"
+        ).text
     )
 
 
@@ -99,8 +99,8 @@ def test_pool_income_that_was_paid_out_cannot_change(app, customer, clock, run_j
     )
 
 
-def test_a_new_fund_appears_once_it_has_a_nav(staff, customer, run_jobs):
-    staff.post(
+def test_a_new_fund_appears_once_it_has_a_nav(administrator, customer, run_jobs):
+    administrator.post(
         "/console/funds/new",
         code="MM9",
         name="Kas Amanah",
@@ -118,12 +118,12 @@ def test_a_new_fund_appears_once_it_has_a_nav(staff, customer, run_jobs):
     ("seen_price", "pause_reason"), [(2_500_000, None), (2_400_000, "implausible")]
 )
 def test_staff_accept_only_the_jump_that_they_saw(
-    app, staff, customer, clock, run_jobs, seen_price, pause_reason
+    app, administrator, customer, clock, run_jobs, seen_price, pause_reason
 ):
     set_gold_price(app)
     set_feed_price(app, 2_500_000)
     clock.advance(minutes=1)
     run_jobs("refresh_gold_price")
-    assert "Accept this price" in staff.get("/console/gold-price").text
-    staff.post("/console/gold-price/accept", sell_per_gram=seen_price)
+    assert "Accept this price" in administrator.get("/console/gold-price").text
+    administrator.post("/console/gold-price/accept", sell_per_gram=seen_price)
     assert customer.get("/gold/price").json["pauseReason"] == pause_reason

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.support.console import StaffClient, list_audit_events
+from tests.support.console import list_audit_events
 from tests.support.qr import quote_qr_payment
 
 
@@ -16,25 +16,22 @@ def report_problem(customer, payment):
     )
 
 
-@pytest.fixture
-def staff(app):
-    return StaffClient(app, "reviewer")
-
-
-def test_case_reaches_the_console_with_its_transaction(staff, payment, report_problem):
+def test_case_reaches_the_console_with_its_transaction(reviewer, payment, report_problem):
     case = report_problem(message="<b>No coffee</b>").json
 
-    case_page = staff.get(f"/console/support-cases/{case['id']}").text
+    case_page = reviewer.get(f"/console/support-cases/{case['id']}").text
 
-    assert case["id"] in staff.get("/console/queue/support_case").text
+    assert case["id"] in reviewer.get("/console/queue/support_case").text
     assert payment["reference"] in case_page
     assert "&lt;b&gt;No coffee" in case_page
 
 
-def test_reply_reaches_the_inbox_and_closes_the_case(app, customer, staff, report_problem):
+def test_reply_reaches_the_inbox_and_closes_the_case(app, customer, reviewer, report_problem):
     case = report_problem().json
 
-    queue_page = staff.post(f"/console/support-cases/{case['id']}", reply="The shop has it.").text
+    queue_page = reviewer.post(
+        f"/console/support-cases/{case['id']}", reply="The shop has it."
+    ).text
 
     [notification] = customer.get("/notifications").json["items"]
     assert (notification["body"]["en"], notification["link"]["params"]) == (
@@ -45,11 +42,11 @@ def test_reply_reaches_the_inbox_and_closes_the_case(app, customer, staff, repor
     assert len(list_audit_events(app, "support_case.answered")) == 1
 
 
-def test_second_reply_is_refused(customer, staff, report_problem):
+def test_second_reply_is_refused(customer, reviewer, report_problem):
     case = report_problem().json
 
     for reply in ("First", "Second"):
-        staff.post(f"/console/support-cases/{case['id']}", reply=reply)
+        reviewer.post(f"/console/support-cases/{case['id']}", reply=reply)
 
     assert customer.get(f"/support/cases/{case['id']}").json["reply"] == "First"
 
@@ -58,14 +55,14 @@ def test_repeated_request_returns_the_open_case(report_problem):
     assert report_problem().json["id"] == report_problem().json["id"]
 
 
-def test_transaction_can_be_reported_again_only_after_a_reply(staff, report_problem):
+def test_transaction_can_be_reported_again_only_after_a_reply(reviewer, report_problem):
     case = report_problem().json
     assert report_problem(message="More").json["code"] == "SUPPORT_CASE_OPEN"
-    staff.post(f"/console/support-cases/{case['id']}", reply="Earlier answer")
+    reviewer.post(f"/console/support-cases/{case['id']}", reply="Earlier answer")
 
     next_case = report_problem(message="More").json
 
-    assert "Earlier answer" in staff.get(f"/console/support-cases/{next_case['id']}").text
+    assert "Earlier answer" in reviewer.get(f"/console/support-cases/{next_case['id']}").text
 
 
 @pytest.mark.parametrize("message", ["  ", "x" * 1001])

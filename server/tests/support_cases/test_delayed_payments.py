@@ -1,7 +1,7 @@
 import pytest
 
 from dev.simulator.core import FailureMode
-from tests.support.console import StaffClient, list_audit_events
+from tests.support.console import list_audit_events
 from tests.support.qr import quote_qr_payment
 
 
@@ -14,38 +14,33 @@ def pending_payment(customer, simulator):
     return payment
 
 
-@pytest.fixture
-def staff(app):
-    return StaffClient(app, "reviewer")
+def recheck_payment(reviewer, payment):
+    return reviewer.post(f"/console/delayed-payments/{payment['id']}/recheck").text
 
 
-def recheck_payment(staff, payment):
-    return staff.post(f"/console/delayed-payments/{payment['id']}/recheck").text
-
-
-def test_payment_is_listed_after_ten_minutes(staff, pending_payment, clock):
+def test_payment_is_listed_after_ten_minutes(reviewer, pending_payment, clock):
     clock.advance(minutes=9)
-    assert pending_payment["reference"] not in staff.get("/console/delayed-payments").text
+    assert pending_payment["reference"] not in reviewer.get("/console/delayed-payments").text
     clock.advance(minutes=1)
-    assert pending_payment["reference"] in staff.get("/console/delayed-payments").text
+    assert pending_payment["reference"] in reviewer.get("/console/delayed-payments").text
 
 
 def test_recheck_settles_before_the_next_scheduled_check(
-    app, customer, staff, pending_payment, simulator, clock, run_jobs
+    app, customer, reviewer, pending_payment, simulator, clock, run_jobs
 ):
     clock.advance(minutes=10)
     run_jobs("check_pending_payments")
     simulator.set_failure_mode("qris", FailureMode.NONE)
 
-    assert "is settled" in recheck_payment(staff, pending_payment)
+    assert "is settled" in recheck_payment(reviewer, pending_payment)
     assert customer.get_payment(pending_payment)["status"] == "success"
     assert len(list_audit_events(app, "payment.rechecked")) == 1
 
 
 def test_recheck_without_an_answer_leaves_the_payment_pending(
-    customer, staff, pending_payment, clock
+    customer, reviewer, pending_payment, clock
 ):
     clock.advance(minutes=10)
 
-    assert "is still pending" in recheck_payment(staff, pending_payment)
+    assert "is still pending" in recheck_payment(reviewer, pending_payment)
     assert customer.get_balance() == 75_000
