@@ -30,6 +30,18 @@ def test_quote_above_the_limit_names_what_is_left(payer, recipient):
     )
 
 
+def test_payment_one_rupiah_above_the_limit_is_refused(payer, recipient):
+    earlier_quote = quote_internal_transfer(payer, recipient, 1_000_001)
+    payer.pay_quote(quote_internal_transfer(payer, recipient, 49_000_000))
+
+    error = payer.pay_quote(earlier_quote).json
+
+    assert (error["code"], error["details"]) == (
+        "DAILY_LIMIT_EXCEEDED",
+        {"remainingAmount": 1_000_000},
+    )
+
+
 def test_parallel_transfers_cannot_pass_the_limit(payer, recipient):
     quotes = [quote_internal_transfer(payer, recipient, 10_000_000) for _ in range(4)]
     quotes += [quote_interbank_transfer(payer, 10_000_000) for _ in range(4)]
