@@ -12,3 +12,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest')
 );
+// Jest has no dynamic import, so each loader requires its surah when it is called.
+jest.mock('./src/components/worship/generated/surahLoaders', () => ({
+  surahLoaders: jest
+    .requireActual('./src/components/worship/generated/surahLoaders')
+    .surahLoaders.map((_, index) => async () => ({
+      default: require(`./src/components/worship/generated/surahs/${index + 1}.json`),
+    })),
+}));

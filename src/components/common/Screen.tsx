@@ -28,6 +28,8 @@ export function Screen(props: ScreenProps) {
     // Android draws edge to edge and so does not resize the window: both platforms pad.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset.
+      keyboardVerticalOffset={-paddingBottom}
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       {backdrop}

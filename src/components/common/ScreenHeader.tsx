@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useBackHandler } from '../../hooks/useBackHandler';
@@ -19,9 +19,17 @@ export interface ScreenHeaderProps {
   step?: { number: number; count: number };
 }
 
-/** Makes Android's back button go back one step of a flow, as the header's button does. */
+/**
+ * Makes Android's back button go back one step of a flow, as the header's button does.
+ * Disables iOS's back swipe, which would leave the whole flow.
+ */
 function StepBackHandler({ onBack }: { onBack: () => void }) {
+  const navigation = useNavigation();
   useBackHandler(onBack);
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation]);
   return null;
 }
 

@@ -24,8 +24,7 @@ export function Text({
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },
-        // The font's "fi" ligature hides the dot in "Wafira".
-        { fontVariant: [isTabular ? 'tabular-nums' : 'no-common-ligatures'] },
+        isTabular && { fontVariant: ['tabular-nums'] },
         style,
       ]}
       {...props}

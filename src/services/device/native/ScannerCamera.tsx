@@ -1,6 +1,6 @@
-import { useEffect } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice, type CameraOutput } from 'react-native-vision-camera';
+import { Camera, useCameraDevice, type CameraOutput, type CameraRef } from 'react-native-vision-camera';
 import type { QrScannerProps } from '../qrScanner';
 
 // The device list is empty until the camera provider has started.
@@ -19,6 +19,17 @@ export function ScannerCamera({
   onError,
 }: ScannerCameraProps) {
   const device = useCameraDevice(position);
+  const camera = useRef<CameraRef>(null);
+  const [isRunning, setIsRunning] = useState(false);
+  const canSetTorch = isRunning && !!device?.hasTorch;
+
+  // Android cancels a torch request while the camera starts or stops, or when another follows it.
+  // The `torchMode` prop would report each cancellation through `onError`.
+  useEffect(() => {
+    if (canSetTorch) {
+      camera.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(() => undefined);
+    }
+  }, [canSetTorch, isTorchOn]);
 
   useEffect(() => {
     if (device) {
@@ -34,14 +45,17 @@ export function ScannerCamera({
   if (!device) {
     return null;
   }
-  const torchMode = isTorchOn ? 'on' : 'off';
   return (
     <Camera
+      ref={camera}
       style={StyleSheet.absoluteFill}
       device={device}
       isActive={isActive}
       outputs={[output]}
-      torchMode={device.hasTorch && isActive ? torchMode : undefined}
+      // Android's default SurfaceView ignores a parent's rounded corners and opacity.
+      implementationMode="compatible"
+      onStarted={() => setIsRunning(true)}
+      onStopped={() => setIsRunning(false)}
       onError={onError}
     />
   );
