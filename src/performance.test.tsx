@@ -67,6 +67,24 @@ test('a list of 10,000 transactions mounts at most 60 rows', async () => {
   expect(rows.length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
 });
 
+test('a list of 200 saved recipients mounts at most 60 rows', async () => {
+  const saved = Array.from({ length: 200 }, (_, index) => ({
+    id: `${index}`,
+    name: 'Budi Santoso',
+    nickname: null,
+    bankCode: '014',
+    bankName: 'BCA',
+    accountNumber: '1234567890',
+  }));
+  await renderApp({ responses: { 'GET /beneficiaries': { recent: [], saved } } });
+  await screen.findByText('Recent transactions');
+
+  await pressButton('Transfer');
+
+  const rows = await screen.findAllByText('Budi Santoso');
+  expect(rows.length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
+});
+
 test('Home shows cached content before any response', async () => {
   await storeQuery(getQueryKey('/profile'), {
     ...defaultResponses['GET /profile'],

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/types';
-import { Button, Column, QueryView, Screen, SearchField, StateMessage } from '../common';
-import { NoMatchMessage } from './components/NoMatchMessage';
-import { RecipientRow } from './components/RecipientRow';
+import { Button, Screen } from '../common';
+import { RecipientList } from './components/RecipientList';
 import { useBeneficiaries } from './hooks/useRecipients';
 import { filterBeneficiaries } from './utils/recipients';
 
@@ -14,7 +13,7 @@ export function BeneficiariesScreen({ navigation }: RootScreenProps<'Beneficiari
   return (
     <Screen
       title={t('transfer.beneficiaries.title')}
-      onRefresh={query.refetch}
+      layout="fill"
       footer={
         <Button
           icon="plus"
@@ -24,36 +23,17 @@ export function BeneficiariesScreen({ navigation }: RootScreenProps<'Beneficiari
         />
       }
     >
-      <QueryView query={query}>
-        {({ saved }) => {
-          const matches = filterBeneficiaries(saved, search);
-          return saved.length ? (
-            <>
-              <SearchField
-                placeholder={t('transfer.searchRecipients')}
-                value={search}
-                onChangeText={setSearch}
-              />
-              <Column>
-                {matches.map((item) => (
-                  <RecipientRow
-                    key={item.id}
-                    recipient={item}
-                    onPress={() => navigation.navigate('Beneficiary', { beneficiaryId: item.id })}
-                  />
-                ))}
-                {!matches.length && <NoMatchMessage />}
-              </Column>
-            </>
-          ) : (
-            <StateMessage
-              icon="account-multiple-outline"
-              title={t('transfer.beneficiaries.empty.title')}
-              text={t('transfer.beneficiaries.empty.text')}
-            />
-          );
+      <RecipientList
+        query={query}
+        sections={[{ beneficiaries: filterBeneficiaries(query.data?.saved ?? [], search) }]}
+        search={search}
+        onSearchChange={setSearch}
+        onSelect={({ id }) => navigation.navigate('Beneficiary', { beneficiaryId: id })}
+        empty={{
+          title: t('transfer.beneficiaries.empty.title'),
+          text: t('transfer.beneficiaries.empty.text'),
         }}
-      </QueryView>
+      />
     </Screen>
   );
 }

@@ -4,35 +4,21 @@ import { useAccounts } from '../../hooks/useAccounts';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { RootScreenProps } from '../../navigation/types';
 import { formatAccountNumber } from '../../utils/formatNumbers';
-import {
-  Card,
-  Column,
-  ListRow,
-  QueryView,
-  Screen,
-  SearchField,
-  SectionHeader,
-  StateMessage,
-} from '../common';
-import { NoMatchMessage } from './components/NoMatchMessage';
-import { RecipientRow } from './components/RecipientRow';
+import { Card, Column, ListRow, Screen, SectionHeader } from '../common';
+import { RecipientList } from './components/RecipientList';
 import { useBeneficiaries } from './hooks/useRecipients';
-import { filterBeneficiaries, type Beneficiary } from './utils/recipients';
+import { filterBeneficiaries } from './utils/recipients';
 
 export function TransferScreen({ navigation }: RootScreenProps<'Transfer'>) {
   const { t } = useTranslation();
   const query = useBeneficiaries();
   const [search, setSearch] = useState('');
-  const hasRecipients = !!(query.data?.recent.length || query.data?.saved.length);
-  return (
-    <Screen title={t('transfer.title')} onRefresh={query.refetch}>
-      {hasRecipients && (
-        <SearchField
-          placeholder={t('transfer.searchRecipients')}
-          value={search}
-          onChangeText={setSearch}
-        />
-      )}
+  const recent = filterBeneficiaries(query.data?.recent ?? [], search);
+  const saved = filterBeneficiaries(query.data?.saved ?? [], search).filter(
+    ({ id }) => !recent.some((item) => item.id === id)
+  );
+  const header = (
+    <Column gap="lg">
       <Card isList>
         <ListRow
           icon="plus"
@@ -42,60 +28,26 @@ export function TransferScreen({ navigation }: RootScreenProps<'Transfer'>) {
         />
       </Card>
       {!search && <OwnAccounts />}
-      <QueryView query={query}>
-        {(data) => {
-          const recent = filterBeneficiaries(data.recent, search);
-          const saved = filterBeneficiaries(data.saved, search).filter(
-            ({ id }) => !recent.some((item) => item.id === id)
-          );
-          if (!hasRecipients) {
-            return (
-              <StateMessage
-                icon="account-multiple-outline"
-                title={t('transfer.noRecipients.title')}
-                text={t('transfer.noRecipients.text')}
-              />
-            );
-          }
-          return recent.length || saved.length ? (
-            <>
-              <BeneficiarySection title={t('transfer.recent')} beneficiaries={recent} />
-              <BeneficiarySection title={t('transfer.saved')} beneficiaries={saved} />
-            </>
-          ) : (
-            <NoMatchMessage />
-          );
-        }}
-      </QueryView>
+    </Column>
+  );
+  return (
+    <Screen title={t('transfer.title')} layout="fill">
+      <RecipientList
+        query={query}
+        sections={[
+          { title: t('transfer.recent'), beneficiaries: recent },
+          { title: t('transfer.saved'), beneficiaries: saved },
+        ]}
+        search={search}
+        onSearchChange={setSearch}
+        onSelect={({ bankCode, accountNumber }) =>
+          navigation.navigate('TransferAmount', { bankCode, accountNumber })
+        }
+        header={header}
+        empty={{ title: t('transfer.noRecipients.title'), text: t('transfer.noRecipients.text') }}
+      />
     </Screen>
   );
-}
-
-function BeneficiarySection({
-  title,
-  beneficiaries,
-}: {
-  title: string;
-  beneficiaries: Beneficiary[];
-}) {
-  const navigation = useAppNavigation();
-  return beneficiaries.length ? (
-    <Column>
-      <SectionHeader title={title} />
-      {beneficiaries.map((item) => (
-        <RecipientRow
-          key={item.id}
-          recipient={item}
-          onPress={() =>
-            navigation.navigate('TransferAmount', {
-              bankCode: item.bankCode,
-              accountNumber: item.accountNumber,
-            })
-          }
-        />
-      ))}
-    </Column>
-  ) : null;
 }
 
 /** Lists the accounts that another of the customer's savings accounts can pay into. */

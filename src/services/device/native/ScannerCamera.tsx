@@ -1,6 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Camera, useCameraDevice, type CameraOutput, type CameraRef } from 'react-native-vision-camera';
+import {
+  Camera,
+  useCameraDevice,
+  type CameraOutput,
+  type CameraRef,
+} from 'react-native-vision-camera';
 import type { QrScannerProps } from '../qrScanner';
 
 // The device list is empty until the camera provider has started.

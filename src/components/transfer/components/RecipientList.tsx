@@ -1,0 +1,103 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../theme';
+import {
+  QueryView,
+  SearchField,
+  SectionHeader,
+  StateMessage,
+  useRefreshControl,
+  type StateMessageProps,
+} from '../../common';
+import type { useBeneficiaries } from '../hooks/useRecipients';
+import type { Beneficiary } from '../utils/recipients';
+import { NoMatchMessage } from './NoMatchMessage';
+import { RecipientRow } from './RecipientRow';
+
+interface RecipientListProps {
+  query: ReturnType<typeof useBeneficiaries>;
+  /** The recipients that match `search`. */
+  sections: { title?: string; beneficiaries: Beneficiary[] }[];
+  search: string;
+  onSearchChange: (search: string) => void;
+  onSelect: (beneficiary: Beneficiary) => void;
+  header?: ReactElement;
+  empty: Pick<StateMessageProps, 'title' | 'text'>;
+}
+
+/** A virtualised list under a search field. Put it in a `Screen` with `layout="fill"`. */
+export function RecipientList({
+  query,
+  sections,
+  search,
+  onSearchChange,
+  onSelect,
+  header,
+  empty,
+}: RecipientListProps) {
+  const { t } = useTranslation();
+  const refreshControl = useRefreshControl(query.refetch);
+  const rows = sections.flatMap(({ title, beneficiaries }) =>
+    beneficiaries.map((beneficiary, index) => ({
+      beneficiary,
+      heading: index === 0 ? title : undefined,
+    }))
+  );
+  return (
+    <>
+      {(rows.length > 0 || !!search) && (
+        <View style={styles.search}>
+          <SearchField
+            placeholder={t('transfer.searchRecipients')}
+            value={search}
+            onChangeText={onSearchChange}
+          />
+        </View>
+      )}
+      <FlashList
+        // Each search's results start at the top.
+        key={search}
+        data={rows}
+        keyExtractor={({ beneficiary }) => beneficiary.id}
+        renderItem={({ item: { beneficiary, heading } }) => (
+          <>
+            {!!heading && (
+              <View style={styles.heading}>
+                <SectionHeader title={heading} />
+              </View>
+            )}
+            <RecipientRow recipient={beneficiary} onPress={() => onSelect(beneficiary)} />
+          </>
+        )}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() =>
+              search ? (
+                <NoMatchMessage />
+              ) : (
+                <StateMessage icon="account-multiple-outline" {...empty} />
+              )
+            }
+          </QueryView>
+        }
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  heading: { paddingTop: spacing.lg },
+  content: {
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.gutter,
+  },
+});
