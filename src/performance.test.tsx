@@ -29,6 +29,19 @@ async function storeQuery(queryKey, data) {
   queryClient.clear();
 }
 
+// The persister throttles writes across tests, so this test precedes every other render.
+test('Home shows cached content before any response', async () => {
+  await storeQuery(getQueryKey('/profile'), {
+    ...defaultResponses['GET /profile'],
+    fullName: 'Cached Name',
+  });
+
+  const api = await renderApp();
+  api.failureMode = 'lostResponse';
+
+  expect(await screen.findByText('Cached Name')).toBeOnTheScreen();
+});
+
 // Modules stay evaluated for the whole file, so this test precedes those that open a surah.
 test("start-up evaluates no Qur'an text", async () => {
   await renderApp();
@@ -83,16 +96,4 @@ test('a list of 200 saved recipients mounts at most 60 rows', async () => {
 
   const rows = await screen.findAllByText('Budi Santoso');
   expect(rows.length).toBeLessThanOrEqual(MAX_MOUNTED_ROW_COUNT);
-});
-
-test('Home shows cached content before any response', async () => {
-  await storeQuery(getQueryKey('/profile'), {
-    ...defaultResponses['GET /profile'],
-    fullName: 'Cached Name',
-  });
-
-  const api = await renderApp();
-  api.failureMode = 'lostResponse';
-
-  expect(await screen.findByText('Cached Name')).toBeOnTheScreen();
 });
