@@ -15,7 +15,7 @@ async function openLongestSurah() {
   await renderApp({ isSignedIn: false });
   await pressButton("Prayer times & Qur'an");
   await pressButton(/^Qur'an/);
-  await pressButton(/Baqarah/);
+  await pressButton(/286 ayat/);
   return screen.findAllByTestId('ayah');
 }
 
