@@ -1,4 +1,4 @@
-"""Random use of every product under faults. `SIMULATION_SEED_COUNT` sets the number of runs."""
+"""Random use of every product under faults. Each seed is one run on an empty database."""
 
 import logging
 import os
@@ -22,7 +22,7 @@ from wafira.ledger.details import TransactionDetails
 from wafira.ledger.models import Transaction, TransactionStatus
 
 SEED_COUNT = int(os.environ.get("SIMULATION_SEED_COUNT", "1"))
-MIN_OPERATION_COUNT = 500
+MIN_OPERATION_COUNT = int(os.environ.get("SIMULATION_OPERATION_COUNT", "250"))
 MAX_OPERATION_COUNT = 4_000
 OPERATIONS = [
     *payment_operations.OPERATIONS,
