@@ -73,7 +73,6 @@ test('multipurpose financing is rejected, resubmitted and paid off by automatic 
   await consolePage.getByLabel('Reason for rejection').fill('Slip gaji tidak terbaca.');
   await captureConsole(consolePage, 'financing-review');
   await consolePage.getByRole('button', { name: 'Reject' }).click();
-  await consolePage.close();
 
   await phone.expectText('Slip gaji tidak terbaca.');
   await phone.capture('financing/application-rejected');

@@ -18,7 +18,6 @@ test('a plan is pawned, reviewed, part-paid and redeemed', async ({ page, phone,
   await consolePage.getByRole('link', { name: customer.fullName }).click();
   await captureConsole(consolePage, 'financing-pawn-review');
   await consolePage.getByRole('button', { name: 'Approve' }).click();
-  await consolePage.close();
 
   await phone.expectText(/Accept the final terms by/);
   await phone.capture('financing/application-approved');
@@ -60,7 +59,7 @@ test('a pawn is renewed, left overdue and sold', async ({ page, phone, bank }) =
   await phone.capture('financing/pawn-overdue');
   await expect
     .poll(async () => (await bank.listMessages(customer.phone)).join())
-    .toContain('lewat jatuh tempo');
+    .toContain('is overdue');
 
   const consolePage = await openConsole(page, bank, 'reviewer');
   await consolePage.getByRole('link', { name: 'Overdue pawns' }).click();
@@ -68,7 +67,6 @@ test('a pawn is renewed, left overdue and sold', async ({ page, phone, bank }) =
   await consolePage.getByRole('link', { name: customer.fullName }).click();
   await captureConsole(consolePage, 'financing-pawn-sale');
   await consolePage.getByRole('button', { name: 'Sell the gold' }).click();
-  await consolePage.close();
 
   await phone.expectText(/We sold 9,04 gram of 10 gram/);
   await phone.capture('financing/pawn-sold');

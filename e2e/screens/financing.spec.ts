@@ -108,7 +108,6 @@ test('a pawn whose gold has fallen', async ({ page, phone, bank }) => {
   await consolePage.getByRole('link', { name: 'Overdue pawns' }).click();
   await consolePage.getByRole('link', { name: customer.fullName }).click();
   await consolePage.getByRole('button', { name: 'Sell the gold' }).click();
-  await consolePage.close();
   await phone.launch();
   await phone.tap('Financing');
   await phone.tap('Still owed');
