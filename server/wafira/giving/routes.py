@@ -42,7 +42,7 @@ def list_campaigns(query: CampaignQuery) -> CampaignPage:
     return CampaignPage.model_validate(fetch_page(statement, query))
 
 
-@router.get("/giving/campaigns/<uuid:id>")
+@router.get("/giving/campaigns/<id>")
 def show_campaign(path: IdPath) -> CampaignDetail:
     """Return a campaign, open or not."""
     campaign, is_open = get_campaign(path.id)
