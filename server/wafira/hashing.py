@@ -6,11 +6,15 @@ database, is what protects a stolen table. A stored hash is `<pepper index>:<arg
 
 import hashlib
 import hmac
+from concurrent.futures import ThreadPoolExecutor
 from functools import cache
 
 from passlib.context import CryptContext
 
 from wafira.context import get_config
+
+# Each thread that hashes keeps the hash's memory, so a process hashes on one thread only.
+HASHING_THREAD = ThreadPoolExecutor(max_workers=1)
 
 
 @cache
@@ -39,15 +43,15 @@ def apply_pepper(pepper_index: int, owner_id: object, secret: str) -> str:
 def hash_secret(owner_id: object, secret: str) -> str:
     """Hash `secret` so that it verifies only for the row `owner_id`."""
     pepper_index = len(get_config().peppers) - 1
-    return (
-        f"{pepper_index}:{get_crypt_context().hash(apply_pepper(pepper_index, owner_id, secret))}"
-    )
+    peppered_secret = apply_pepper(pepper_index, owner_id, secret)
+    argon2_hash = HASHING_THREAD.submit(get_crypt_context().hash, peppered_secret).result()
+    return f"{pepper_index}:{argon2_hash}"
 
 
 def verify_secret(owner_id: object, secret: str, stored_hash: str) -> bool:
     pepper_index, _, argon2_hash = stored_hash.partition(":")
     peppered_secret = apply_pepper(int(pepper_index), owner_id, secret)
-    return bool(get_crypt_context().verify(peppered_secret, argon2_hash))
+    return HASHING_THREAD.submit(get_crypt_context().verify, peppered_secret, argon2_hash).result()
 
 
 def hash_token(token: str) -> str:

@@ -4,7 +4,6 @@ from io import BytesIO
 from typing import NamedTuple
 
 from PIL import Image, ImageOps
-from pypdf import PdfReader
 
 from wafira.documents.errors import (
     DocumentEncryptedError,
@@ -69,6 +68,9 @@ def reencode_image(content: bytes, file_format: FileFormat) -> bytes:
 
 
 def check_pdf(content: bytes) -> None:
+    # Takes 8 MB, and most workers never receive a PDF.
+    from pypdf import PdfReader
+
     try:
         reader = PdfReader(BytesIO(content))
         needs_password = reader.is_encrypted and not reader.decrypt("")
