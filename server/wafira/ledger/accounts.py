@@ -6,8 +6,9 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from wafira.context import get_config
+from wafira.customers.records import get_own_record
 from wafira.database import db
-from wafira.errors import ApiError, NotFoundError
+from wafira.errors import ApiError
 from wafira.ledger.details import OpeningBalanceDetails
 from wafira.ledger.models import Account, AccountStatus, AccountType, Direction, TransactionType
 from wafira.ledger.posting import Posting, TransactionDraft
@@ -50,10 +51,7 @@ def open_account(customer_id: UUID, account_type: AccountType) -> Account:
 
 
 def get_account(customer_id: UUID, account_id: UUID) -> Account:
-    account = db.session.get(Account, account_id, populate_existing=True)
-    if account is None or account.customer_id != customer_id:
-        raise NotFoundError(f"No account {account_id}")
-    return account
+    return get_own_record(Account, customer_id, account_id)
 
 
 def create_opening_balance(customer_id: UUID, account_id: UUID, amount: int) -> TransactionDraft:

@@ -8,6 +8,7 @@ import sqlalchemy as sa
 from wafira.clock import get_current_time
 from wafira.customers.locking import LockedCustomer, lock_customer
 from wafira.customers.pin import keep_pin_reset_on_refusal, verify_pin
+from wafira.customers.records import get_own_record
 from wafira.database import db, execute_core, generate_id
 from wafira.errors import NotFoundError
 from wafira.ledger.accounts import check_account_active
@@ -54,10 +55,7 @@ Order = sa.Row[*tuple[Any, ...]]
 
 
 def get_transaction(customer_id: UUID, transaction_id: UUID) -> Transaction:
-    transaction = db.session.get(Transaction, transaction_id, populate_existing=True)
-    if transaction is None or transaction.customer_id != customer_id:
-        raise NotFoundError(f"No payment {transaction_id}")
-    return transaction
+    return get_own_record(Transaction, customer_id, transaction_id)
 
 
 def find_stored_payment(
