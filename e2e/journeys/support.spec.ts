@@ -13,7 +13,7 @@ test('a report from a receipt reaches the console, and the reply the inbox', asy
   await phone.fill('Tell us more', 'I paid in Rp150.000 at the branch.');
   await phone.capture('support/report');
   await phone.tap('Back');
-  await phone.expectText('Discard this report?');
+  await phone.expectText('Leave without sending?');
   await phone.tap('Not now');
   await phone.tap('Send report');
   await phone.expectText('Waiting for a reply');

@@ -40,7 +40,7 @@ test('financing with nothing yet', async ({ page, phone, bank }) => {
   await phone.tap('Back');
   await phone.fill('Amount needed', '5.000.000');
   await phone.tap('Back');
-  await phone.expectText('Leave this application?');
+  await phone.expectText('Leave without sending?');
   await phone.capture('financing/form-discard');
   await phone.tap('Leave');
   await phone.expectText('Work out my cash');

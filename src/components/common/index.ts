@@ -8,6 +8,7 @@ export * from './ChoiceRows';
 export * from './ConfirmSheet';
 export * from './ContractDisclosure';
 export * from './DetailList';
+export * from './DiscardGuard';
 export * from './ErrorBoundary';
 export * from './FeatureSlot';
 export * from './FormAmountField';

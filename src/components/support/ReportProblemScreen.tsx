@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -10,7 +9,7 @@ import { api, invalidatePath, type Schemas } from '../../services/api';
 import {
   Button,
   Card,
-  ConfirmSheet,
+  DiscardGuard,
   ErrorNotice,
   FieldFrame,
   FormTextField,
@@ -31,7 +30,6 @@ const MAX_MESSAGE_LENGTH = 1000;
 export function ReportProblemScreen({ navigation, route }: RootScreenProps<'ReportProblem'>) {
   const { t } = useTranslation();
   const { transactionId } = route.params;
-  const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const { control, handleSubmit } = useForm({
     defaultValues: { message: '' },
     resolver: zodResolver(
@@ -54,7 +52,6 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
   });
   const caseId = send.data?.id;
 
-  usePreventRemove(hasMessage && !caseId, ({ data }) => setBlockedAction(data.action));
   useEffect(() => {
     if (caseId) {
       navigation.replace('SupportCase', { caseId });
@@ -95,18 +92,7 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
         autoCorrect
         maxLength={MAX_MESSAGE_LENGTH}
       />
-      {blockedAction && (
-        <ConfirmSheet
-          title={t('support.discard.title')}
-          text={t('support.discard.text')}
-          action={{
-            label: t('support.discard.action'),
-            variant: 'destructive',
-            onPress: () => navigation.dispatch(blockedAction),
-          }}
-          onClose={() => setBlockedAction(null)}
-        />
-      )}
+      <DiscardGuard isActive={hasMessage && !caseId} />
     </Screen>
   );
 }

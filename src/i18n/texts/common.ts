@@ -31,6 +31,14 @@ export const common = {
       id: 'Tutup aplikasi lain yang memakai kamera, lalu coba lagi.',
     },
   },
+  discard: {
+    title: { en: 'Leave without sending?', id: 'Keluar tanpa mengirim?' },
+    text: {
+      en: 'What you entered has not been sent and will be lost.',
+      id: 'Isian Anda belum terkirim dan akan hilang.',
+    },
+    action: { en: 'Leave', id: 'Ya, keluar' },
+  },
   sheet: {
     name: { en: 'Dialog', id: 'Dialog' },
     dismiss: { en: 'Dismiss dialog', id: 'Tutup dialog' },

@@ -97,12 +97,6 @@ export const financingApplications = {
       en: 'Lay it flat in good light, so that your name and income are readable.',
       id: 'Letakkan rata di tempat terang agar nama dan penghasilan Anda terbaca.',
     },
-    discardTitle: { en: 'Leave this application?', id: 'Tinggalkan pengajuan ini?' },
-    discardText: {
-      en: 'It has not been submitted, and what you entered will be lost.',
-      id: 'Pengajuan belum dikirim, dan isian Anda akan hilang.',
-    },
-    discard: { en: 'Leave', id: 'Tinggalkan' },
     breakdown: { en: 'Your costs', id: 'Rincian biaya' },
   },
 };

@@ -22,11 +22,6 @@ export const support = {
     id: 'Jangan menuliskan PIN, kode verifikasi, atau nomor kartu.',
   },
   send: { en: 'Send report', id: 'Kirim laporan' },
-  discard: {
-    title: { en: 'Discard this report?', id: 'Buang laporan ini?' },
-    text: { en: 'What you have written has not been sent.', id: 'Tulisan Anda belum terkirim.' },
-    action: { en: 'Discard', id: 'Buang' },
-  },
   caseTitle: { en: 'Your report', id: 'Laporan Anda' },
   listTitle: { en: 'My reports', id: 'Laporan saya' },
   waiting: { en: 'Waiting for a reply', id: 'Menunggu balasan' },

@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmSheet } from '../../../common';
+import { ConfirmSheet } from './ConfirmSheet';
 
 /** While `isActive`, asks before the screen is left. */
 export function DiscardGuard({ isActive }: { isActive: boolean }) {
@@ -12,11 +12,11 @@ export function DiscardGuard({ isActive }: { isActive: boolean }) {
   return (
     blockedAction && (
       <ConfirmSheet
-        title={t('financing.applications.form.discardTitle')}
-        text={t('financing.applications.form.discardText')}
+        title={t('common.discard.title')}
+        text={t('common.discard.text')}
         action={{
           variant: 'destructive',
-          label: t('financing.applications.form.discard'),
+          label: t('common.discard.action'),
           onPress: () => navigation.dispatch(blockedAction),
         }}
         onClose={() => setBlockedAction(undefined)}
