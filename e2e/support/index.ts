@@ -1,5 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { Bank } from './Bank';
+import { collectPageErrors } from './pageErrors';
 import { Phone } from './Phone';
 import { runStack } from './stack';
 
@@ -19,8 +20,7 @@ export const test = base.extend<{ bank: Bank; phone: Phone }, { stackUrl: string
     await use(bank);
   },
   phone: async ({ page, bank }, use) => {
-    const pageErrors: string[] = [];
-    page.on('pageerror', (error) => pageErrors.push(error.stack ?? error.message));
+    const pageErrors = collectPageErrors(page);
     await use(new Phone(page, bank));
     expect(pageErrors).toEqual([]);
   },
