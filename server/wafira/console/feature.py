@@ -1,5 +1,5 @@
 from wafira.console.blueprint import blueprint
-from wafira.console.staff import create_administrator
+from wafira.console.commands import staff_commands
 from wafira.feature import Feature
 
-FEATURE = Feature(blueprints=[blueprint], commands=[create_administrator])
+FEATURE = Feature(blueprints=[blueprint], commands=[staff_commands])

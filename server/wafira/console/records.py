@@ -43,6 +43,9 @@ class RecordPages(Generic[Record]):
     order_by: Sequence[Any]
     search_column: sa.SQLColumnExpression[str] | None = None
     edit_form_class: type[ConsoleForm] | None = None
+    is_creatable: bool = True
+    # Titles the edit page, for a form that does not show which record it edits.
+    get_name: Callable[[Record], str] | None = None
     # Runs on the populated record. An ApiError's message shows on the form; nothing is saved.
     before_save: Callable[[Record], None] | None = None
     description: str = ""
@@ -55,9 +58,10 @@ class RecordPages(Generic[Record]):
         """Add the views `list_<noun>`, `create_<noun>` and `edit_<noun>`, and a menu entry."""
         methods = ["GET", "POST"]
         page.route(self.path, endpoint=f"list_{self.name}")(self.list_records)
-        page.route(f"{self.path}/new", endpoint=f"create_{self.name}", methods=methods)(
-            self.create_record
-        )
+        if self.is_creatable:
+            page.route(f"{self.path}/new", endpoint=f"create_{self.name}", methods=methods)(
+                self.create_record
+            )
         page.route(f"{self.path}/<record_id>", endpoint=f"edit_{self.name}", methods=methods)(
             self.edit_record
         )
@@ -107,7 +111,8 @@ class RecordPages(Generic[Record]):
                 return redirect(list_url)
             db.session.rollback()
             form.form_errors.append(refusal)
-        title = f"{'New' if is_new else 'Edit'} {self.noun}"
+        name = self.get_name(record) if self.get_name else self.noun
+        title = f"New {self.noun}" if is_new else f"Edit {name}"
         return render_template("console/form.html", title=title, form=form, back_url=list_url)
 
     def try_saving(self, form: ConsoleForm, record: Record, *, is_new: bool) -> str | None:

@@ -4,7 +4,7 @@ from datetime import timedelta
 
 from flask import flash, redirect, render_template, session, url_for
 from flask.typing import ResponseReturnValue
-from wtforms import PasswordField
+from wtforms import PasswordField, ValidationError
 from wtforms.validators import EqualTo, InputRequired
 
 from wafira.console.audit import record_audit_event
@@ -12,7 +12,7 @@ from wafira.console.forms import ConsoleForm
 from wafira.console.models import StaffRole
 from wafira.console.page import ConsolePage
 from wafira.console.sessions import end_staff_sessions, get_staff, start_staff_session
-from wafira.console.staff import create_password_field, set_staff_password
+from wafira.console.staff import MIN_PASSWORD_LENGTH, check_password_strength, set_staff_password
 from wafira.database import db
 from wafira.hashing import verify_secret
 from wafira.rate_limits import RateLimit, enforce_rate_limit
@@ -24,10 +24,21 @@ PASSWORD_CHANGE_LIMIT = RateLimit("staff_password_change", 5, timedelta(minutes=
 
 class ChangePasswordForm(ConsoleForm):
     current_password = PasswordField("Current password", [InputRequired()])
-    new_password = create_password_field("New password")
+    new_password = PasswordField(
+        "New password",
+        [InputRequired()],
+        description=f"At least {MIN_PASSWORD_LENGTH} characters, such as a few unrelated words.",
+        render_kw={"autocomplete": "new-password"},
+    )
     confirmation = PasswordField(
         "Repeat the new password", [EqualTo("new_password", "The passwords differ.")]
     )
+
+    def validate_new_password(self, field: PasswordField) -> None:
+        try:
+            check_password_strength(field.data or "")
+        except ValueError as error:
+            raise ValidationError(str(error)) from None
 
 
 @PAGE.form("/password")

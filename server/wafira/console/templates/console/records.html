@@ -2,7 +2,7 @@
 {% import "console/macros.html" as ui %}
 {% block title %}{{ pages.title }}{% endblock %}
 {% block subtitle %}{{ pages.description }}{% endblock %}
-{% block actions %}<a class="button primary" href="{{ url_for('.create_' ~ pages.name) }}">New {{ pages.noun }}</a>{% endblock %}
+{% block actions %}{% if pages.is_creatable %}<a class="button primary" href="{{ url_for('.create_' ~ pages.name) }}">New {{ pages.noun }}</a>{% endif %}{% endblock %}
 {% block content %}
 {% if pages.search_column is not none %}{{ ui.search_form('Search ' ~ pages.title | lower) }}{% endif %}
 {% call(record) ui.table(
