@@ -6,9 +6,9 @@ from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
+from wafira.auth.pin import set_pin
 from wafira.clock import get_current_time
 from wafira.customers.models import Customer, IncomeBand, KycStatus
-from wafira.customers.pin import set_pin
 from wafira.database import db, generate_id
 from wafira.ledger.accounts import create_opening_balance, open_account
 from wafira.ledger.models import AccountType

@@ -146,3 +146,16 @@ def list_messages(simulator):
 @pytest.fixture
 def read_otp(list_messages):
     return lambda recipient: re.findall(r"\b\d{6}\b", " ".join(list_messages(recipient)))[-1]
+
+
+@pytest.fixture
+def change_email(customer, read_otp):
+    """Replace `customer`'s e-mail address, which starts the security cap."""
+
+    def change():
+        email = "new@example.com"
+        token = customer.post("/contact-changes", pin=customer.pin, email=email).json["token"]
+        customer.post("/otp/verify", verificationToken=token, code=read_otp(email))
+        customer.post("/contact-changes/complete", verificationToken=token)
+
+    return change

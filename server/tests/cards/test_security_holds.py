@@ -5,17 +5,6 @@ from tests.support.console import StaffClient
 CARD_PIN = "731946"
 
 
-@pytest.fixture
-def change_email(customer, read_otp):
-    def change():
-        email = "new@example.com"
-        token = customer.post("/contact-changes", pin=customer.pin, email=email).json["token"]
-        customer.post("/otp/verify", verificationToken=token, code=read_otp(email))
-        customer.post("/contact-changes/complete", verificationToken=token)
-
-    return change
-
-
 @pytest.mark.parametrize(("elapsed_hours", "expected_pin"), [(23, None), (24, CARD_PIN)])
 def test_card_pin_cannot_change_during_the_security_cap(
     customer, billed_account, change_email, clock, elapsed_hours, expected_pin
@@ -36,7 +25,7 @@ def test_card_freezes_but_does_not_unfreeze_during_the_security_cap(
 
     response = customer.post("/card/unfreeze", pin=customer.pin)
 
-    assert response.json["code"] == "CARD_CHANGE_ON_HOLD"
+    assert response.json["code"] == "SECURITY_HOLD"
     assert billed_account.is_frozen
 
 
@@ -52,7 +41,7 @@ def test_card_does_not_activate_during_the_security_cap(
         ),
     ]
 
-    assert [item.json["code"] for item in responses] == ["CARD_CHANGE_ON_HOLD"] * 2
+    assert [item.json["code"] for item in responses] == ["SECURITY_HOLD"] * 2
 
 
 def test_card_does_not_unfreeze_while_an_account_is_frozen(app, customer, billed_account):

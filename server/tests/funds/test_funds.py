@@ -182,6 +182,13 @@ def test_a_redemption_needs_the_pin(holder, fund):
     )
 
 
+def test_a_redemption_is_held_during_the_security_cap(holder, fund, change_email):
+    earlier_estimate = estimate_redemption(holder, fund)
+    change_email()
+    assert estimate_redemption(holder, fund)["code"] == "SECURITY_HOLD"
+    assert redeem_units(holder, fund, earlier_estimate).json["code"] == "SECURITY_HOLD"
+
+
 def test_a_redemption_confirmed_after_the_cut_off_is_refused(holder, fund, clock):
     estimate = estimate_redemption(holder, fund)
     set_time(clock, holder, "2027-01-13T13:00")

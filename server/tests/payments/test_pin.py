@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.qr import quote_qr_payment
-from wafira.customers import pin
+from wafira.auth import pin
 
 WRONG_PIN = "000000"
 
@@ -31,6 +31,15 @@ def test_lock_lasts_30_minutes(customer, clock, elapsed_seconds, expected):
     clock.advance(seconds=elapsed_seconds)
 
     assert count_outcomes([customer.pay_quote(quote_qr_payment(customer))]) == {expected: 1}
+
+
+@pytest.mark.parametrize(("attempt_count", "notice_count"), [(2, 0), (3, 1), (5, 1)])
+def test_lock_sends_one_notice(customer, list_messages, attempt_count, notice_count):
+    enter_wrong_pin(customer, attempt_count)
+
+    for recipient in (customer.phone, customer.email):
+        notices = [text for text in list_messages(recipient) if "dikunci 30 menit" in text]
+        assert len(notices) == notice_count
 
 
 def test_counter_restarts_when_the_lock_ends(customer, clock):

@@ -12,13 +12,13 @@ from wafira.access.schemas import ContactChangeRequest, PinChangeRequest
 from wafira.api.schemas import LocalizedText
 from wafira.auth.errors import VerificationExpiredError
 from wafira.auth.models import SessionEndReason, Verification
+from wafira.auth.pin import keep_pin_reset_on_refusal, set_pin, verify_pin
 from wafira.auth.schemas import VerificationResponse
 from wafira.auth.sessions import end_sessions
 from wafira.auth.sign_in import find_customer_by_phone
 from wafira.auth.verifications import lock_completed_verification, start_verification
 from wafira.customers.locking import lock_customer, lock_customer_record
 from wafira.customers.models import Customer, KycStatus
-from wafira.customers.pin import keep_pin_reset_on_refusal, set_pin, verify_pin
 from wafira.database import db
 from wafira.live.events import publish_change
 from wafira.money import format_rupiah

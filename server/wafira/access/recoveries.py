@@ -18,6 +18,7 @@ from wafira.access.schemas import (
 from wafira.api.schemas import LocalizedText
 from wafira.auth.errors import DetailsMismatchError, VerificationStepError
 from wafira.auth.models import Verification
+from wafira.auth.pin import verify_pin
 from wafira.auth.schemas import VerificationResponse
 from wafira.auth.sign_in import (
     CLIENT_ADDRESS_ATTEMPT_LIMIT,
@@ -27,7 +28,6 @@ from wafira.auth.verifications import lock_completed_verification, start_verific
 from wafira.clock import get_current_time
 from wafira.customers.locking import lock_customer
 from wafira.customers.models import Customer, KycStatus
-from wafira.customers.pin import verify_pin
 from wafira.database import db
 from wafira.documents.evidence import EvidenceProgress, get_evidence_type
 from wafira.documents.service import enforce_upload_limit, list_verified_documents, store_document

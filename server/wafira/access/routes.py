@@ -14,6 +14,7 @@ from wafira.access.schemas import (
     SecurityCapResponse,
 )
 from wafira.api.router import Router, allow_anyone
+from wafira.auth.pin import verify_pin
 from wafira.auth.schemas import (
     SessionRequest,
     SessionResponse,
@@ -23,7 +24,6 @@ from wafira.auth.schemas import (
 )
 from wafira.auth.sessions import authenticate_customer, get_customer_id
 from wafira.customers.locking import lock_customer
-from wafira.customers.pin import verify_pin
 from wafira.documents.evidence import EvidenceProgress
 from wafira.payments.limits import SECURITY_CAP, SECURITY_CAP_DURATION
 

@@ -8,6 +8,7 @@ import sqlalchemy as sa
 from wafira.api.schemas import LocalizedText
 from wafira.auth.errors import DetailsMismatchError, VerificationStepError
 from wafira.auth.models import Verification
+from wafira.auth.pin import set_pin, verify_pin
 from wafira.auth.schemas import (
     ActivationRequest,
     CustomerState,
@@ -24,7 +25,6 @@ from wafira.auth.verifications import (
 )
 from wafira.customers.locking import LockedCustomer, lock_customer
 from wafira.customers.models import Customer, KycStatus
-from wafira.customers.pin import set_pin, verify_pin
 from wafira.database import db
 from wafira.hashing import hash_token
 from wafira.ledger.models import Account, AccountStatus

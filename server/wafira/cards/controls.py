@@ -6,21 +6,21 @@ from uuid import UUID
 from wafira.api.schemas import LocalizedText
 from wafira.auth.errors import VerificationExpiredError
 from wafira.auth.models import Verification
+from wafira.auth.pin import check_pin_strength, keep_pin_reset_on_refusal, verify_pin
 from wafira.auth.schemas import VerificationResponse
 from wafira.auth.verifications import lock_completed_verification, start_verification
-from wafira.cards.errors import CardChangeOnHoldError, CardDetailsMismatchError
+from wafira.cards.errors import CardDetailsMismatchError
 from wafira.cards.messages import notify_security_change
 from wafira.cards.schemas import CardActivationCompletion, CardActivationRequest
 from wafira.cards.sync import load_card, store_card, sync_card
 from wafira.clock import get_current_time
 from wafira.customers.locking import lock_customer
 from wafira.customers.models import Customer
-from wafira.customers.pin import check_pin_strength, keep_pin_reset_on_refusal, verify_pin
 from wafira.database import db
 from wafira.ledger.accounts import AccountFrozenError, has_frozen_account
 from wafira.partners import card_issuer
 from wafira.partners.card_issuer import CardStateError, CardStatus
-from wafira.payments.limits import find_security_cap_end
+from wafira.payments.limits import check_security_hold
 from wafira.rate_limits import RateLimit, enforce_rate_limit
 
 ACTIVATION_PURPOSE = "card_activation"
@@ -29,16 +29,15 @@ ACTIVATION_LIMIT = RateLimit("card_activation", 5, timedelta(hours=1))
 CHANGE_LIMIT = RateLimit("card_change", 10, timedelta(hours=1))
 
 
-def check_security_holds(customer_id: UUID) -> None:
+def check_card_holds(customer_id: UUID) -> None:
     """Card spending passes neither the security cap nor an account's freeze, so both hold it."""
-    if ends_at := find_security_cap_end(db.session.get_one(Customer, customer_id)):
-        raise CardChangeOnHoldError("The security cap is running", ends_at=ends_at)
+    check_security_hold(customer_id)
     if has_frozen_account(customer_id):
         raise AccountFrozenError("An account of the customer is frozen")
 
 
 def authorize_card_change(customer_id: UUID, pin: str) -> None:
-    check_security_holds(customer_id)
+    check_card_holds(customer_id)
     customer = lock_customer(customer_id)
     verify_pin(customer, pin)
     with keep_pin_reset_on_refusal(customer):
@@ -47,7 +46,7 @@ def authorize_card_change(customer_id: UUID, pin: str) -> None:
 
 
 def start_activation(customer: Customer, request: CardActivationRequest) -> VerificationResponse:
-    check_security_holds(customer.id)
+    check_card_holds(customer.id)
     enforce_rate_limit(ACTIVATION_LIMIT, customer.id)
     db.session.commit()
     issuer_card = card_issuer.find_matching_card(customer.id, request.card_number, request.expiry)
@@ -70,7 +69,7 @@ def complete_activation(customer: Customer, request: CardActivationCompletion) -
     verification = lock_completed_verification(request.verification_token, ACTIVATION_PURPOSE)
     if verification.customer_id != customer.id:
         raise VerificationExpiredError("verificationToken is unknown, used or expired")
-    check_security_holds(customer.id)
+    check_card_holds(customer.id)
     check_pin_strength(request.card_pin, customer.birth_date)
     db.session.commit()
     issuer_card_id = verification.context["issuer_card_id"]

@@ -12,7 +12,3 @@ class CardNothingDueError(ApiError):
 class CardPaymentPendingError(ApiError):
     code = "CARD_PAYMENT_PENDING"
     status = 409
-
-
-class CardChangeOnHoldError(ApiError):
-    code = "CARD_CHANGE_ON_HOLD"

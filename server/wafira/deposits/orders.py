@@ -24,6 +24,7 @@ from wafira.ledger.models import AccountType, Direction, TransactionType
 from wafira.ledger.posting import INTERNAL_CLEARING, Posting
 from wafira.payments.errors import AmountBelowMinimumError, QuoteExpiredError
 from wafira.payments.handlers import Payment, PaymentEffect, PaymentHandler
+from wafira.payments.limits import check_security_hold
 from wafira.payments.quotes import create_quote
 from wafira.payments.schemas import QuoteResponse
 
@@ -70,6 +71,7 @@ def quote_deposit_placement(customer_id: UUID, request: DepositQuoteRequest) -> 
 
 def quote_deposit_withdrawal(customer_id: UUID, deposit_id: UUID) -> QuoteResponse:
     deposit = lock_active_deposit(customer_id, deposit_id)
+    check_security_hold(customer_id)
     estimate = estimate_profit(deposit.principal, deposit.ratio)
     details = DepositWithdrawalDetails(
         deposit_id=deposit.id,
@@ -122,6 +124,7 @@ class DepositWithdrawalHandler(PaymentHandler[DepositWithdrawalDetails]):
 
     def apply_payment(self, payment: Payment[DepositWithdrawalDetails]) -> PaymentEffect:
         deposit = lock_active_deposit(payment.customer_id, payment.details.deposit_id)
+        check_security_hold(payment.customer_id)
         if deposit.next_profit_date != payment.details.forfeited_profit_date:
             raise QuoteExpiredError("A month of the deposit ended after the quote")
         check_account_active(get_account(payment.customer_id, deposit.account_id).status)

@@ -5,8 +5,8 @@ from uuid import UUID, uuid4
 
 import sqlalchemy as sa
 
+from wafira.auth.pin import keep_pin_reset_on_refusal, verify_pin
 from wafira.customers.locking import lock_customer
-from wafira.customers.pin import keep_pin_reset_on_refusal, verify_pin
 from wafira.database import db
 from wafira.funds.catalog import describe_fund, find_risk_level
 from wafira.funds.errors import (
@@ -33,6 +33,7 @@ from wafira.payments.errors import (
     QuoteExpiredError,
 )
 from wafira.payments.handlers import Payment, PaymentEffect, PaymentHandler
+from wafira.payments.limits import check_security_hold
 from wafira.payments.quotes import create_quote
 from wafira.payments.schemas import QuoteResponse
 
@@ -96,6 +97,7 @@ def estimate_redemption(
     customer_id: UUID, fund_id: UUID, amount: int | None
 ) -> FundRedemptionEstimate:
     fund = describe_fund(customer_id, fund_id)
+    check_security_hold(customer_id)
     position = fund.position
     if position is None or not position.free_units or (amount or 0) > position.free_value:
         raise InsufficientFundUnitsError(f"amount {amount} exceeds the value of the free units")
@@ -118,6 +120,7 @@ def add_redemption(customer_id: UUID, fund_id: UUID, request: FundRedemptionRequ
         raise InsufficientFundUnitsError(f"units {request.units} exceeds the free units")
     if request.trade_date != get_trade_date():
         raise FundTradeDateChangedError(f"tradeDate {request.trade_date} is not the current one")
+    check_security_hold(customer_id)
     check_account_active(get_account(customer_id, holding.account_id).status)
     holding.redeeming_units += request.units
     order = FundOrder(

@@ -17,6 +17,7 @@ from wafira.ledger.details import TransactionDetails
 from wafira.ledger.models import Direction, TransactionType
 from wafira.ledger.posting import Posting
 from wafira.payments.handlers import Payment, PaymentEffect, PaymentHandler
+from wafira.payments.limits import check_security_hold
 from wafira.payments.quotes import create_quote
 from wafira.payments.schemas import QuoteResponse
 
@@ -65,6 +66,7 @@ def quote_gold_trade(customer_id: UUID, request: GoldQuoteRequest) -> QuoteRespo
     if request.side == "buy":
         details, amount = price_purchase(request, price, settings)
     else:
+        check_security_hold(customer_id)
         details, amount = price_sale(request, price, settings)
         free_grams = get_gold_holding(customer_id).free_grams
         if details.grams > free_grams:
@@ -99,6 +101,7 @@ class GoldSaleHandler(PaymentHandler[GoldSaleDetails]):
     direction = Direction.CREDIT
 
     def apply_payment(self, payment: Payment[GoldSaleDetails]) -> PaymentEffect:
+        check_security_hold(payment.customer_id)
         remove_gold(
             payment.customer_id,
             payment.details.grams,

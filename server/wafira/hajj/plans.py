@@ -6,9 +6,9 @@ from uuid import UUID
 import sqlalchemy as sa
 from dateutil.relativedelta import relativedelta
 
+from wafira.auth.pin import keep_pin_reset_on_refusal, verify_pin
 from wafira.clock import get_business_date
 from wafira.customers.locking import lock_customer
-from wafira.customers.pin import keep_pin_reset_on_refusal, verify_pin
 from wafira.database import db
 from wafira.errors import NotFoundError
 from wafira.hajj.accounts import get_hajj_account

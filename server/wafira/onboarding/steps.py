@@ -5,10 +5,10 @@ from contextlib import contextmanager
 from datetime import date
 from uuid import UUID
 
+from wafira.auth.pin import set_pin
 from wafira.clock import get_business_date, get_current_time
 from wafira.customers.locking import lock_customer_record
 from wafira.customers.models import Customer, KycStatus
-from wafira.customers.pin import set_pin
 from wafira.database import db
 from wafira.documents.evidence import get_evidence_type
 from wafira.documents.service import get_document

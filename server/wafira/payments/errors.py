@@ -26,6 +26,10 @@ class SecurityCapExceededError(ApiError):
     code = "SECURITY_CAP_EXCEEDED"
 
 
+class SecurityHoldError(ApiError):
+    code = "SECURITY_HOLD"
+
+
 class AmountBelowMinimumError(ApiError):
     code = "AMOUNT_BELOW_MINIMUM"
 

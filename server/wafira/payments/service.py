@@ -5,9 +5,9 @@ from uuid import UUID
 
 import sqlalchemy as sa
 
+from wafira.auth.pin import keep_pin_reset_on_refusal, verify_pin
 from wafira.clock import get_current_time
 from wafira.customers.locking import LockedCustomer, lock_customer
-from wafira.customers.pin import keep_pin_reset_on_refusal, verify_pin
 from wafira.customers.records import get_own_record
 from wafira.database import db, execute_core, generate_id
 from wafira.errors import NotFoundError

@@ -2,8 +2,8 @@ export const access = {
   forgotPin: { en: 'Forgot PIN', id: 'Lupa PIN' },
   lostContact: { en: 'Lost your number or e-mail?', id: 'Nomor atau e-mail hilang?' },
   capNotice: {
-    en: 'For your safety, payments are then capped at {{amount, rupiah}} in total for {{hourCount}} hours. Activating or unfreezing a card and changing its PIN wait as long.',
-    id: 'Demi keamanan, setelah itu transaksi dibatasi total {{amount, rupiah}} selama {{hourCount}} jam. Aktivasi, pembukaan pembekuan, dan ubah PIN kartu juga menunggu selama itu.',
+    en: 'For your safety, payments are then capped at {{amount, rupiah}} in total for {{hourCount}} hours. New financing, investment sales and card changes other than a freeze wait as long.',
+    id: 'Demi keamanan, setelah itu transaksi dibatasi total {{amount, rupiah}} selama {{hourCount}} jam. Pembiayaan baru, penjualan investasi, dan perubahan kartu selain pembekuan juga ditunda.',
   },
   lock: {
     greeting: { en: "Assalamu'alaikum", id: "Assalamu'alaikum" },

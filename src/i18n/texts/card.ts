@@ -232,10 +232,6 @@ export const card = {
       en: 'Details do not match. Check the number and expiry date on your new card.',
       id: 'Data tidak cocok. Periksa nomor dan masa berlaku di kartu baru Anda.',
     },
-    CARD_CHANGE_ON_HOLD: {
-      en: 'After a security change, you can do this from {{endsAt, instant}}.',
-      id: 'Setelah perubahan keamanan, ini baru bisa dilakukan mulai {{endsAt, instant}}.',
-    },
     CARD_STATE_INVALID: {
       en: "The card's status does not allow this now.",
       id: 'Status kartu saat ini tidak memungkinkan tindakan ini.',

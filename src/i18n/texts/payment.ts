@@ -106,6 +106,10 @@ export const payment = {
       en: 'After a security change you can send {{remainingAmount, rupiah}} more until {{endsAt, instant}}.',
       id: 'Setelah perubahan keamanan, sisa batas dana keluar Anda {{remainingAmount, rupiah}} hingga {{endsAt, instant}}.',
     },
+    SECURITY_HOLD: {
+      en: 'After a security change, you can do this from {{endsAt, instant}}.',
+      id: 'Setelah perubahan keamanan, ini baru bisa dilakukan mulai {{endsAt, instant}}.',
+    },
     AMOUNT_BELOW_MINIMUM: {
       en: 'The minimum is {{minimum, rupiah}}.',
       id: 'Minimal {{minimum, rupiah}}.',

@@ -32,15 +32,17 @@ from wafira.ledger.models import Direction, TransactionType
 from wafira.ledger.posting import INTERNAL_CLEARING, Posting, TransactionDraft
 from wafira.payments.errors import QuoteExpiredError
 from wafira.payments.handlers import Payment, PaymentEffect, PaymentHandler
+from wafira.payments.limits import check_security_hold
 from wafira.payments.quotes import create_quote
 from wafira.payments.schemas import QuoteResponse
 
 
-def get_approved_application(customer_id: UUID, application_id: UUID) -> FinancingApplication:
+def get_acceptable_application(customer_id: UUID, application_id: UUID) -> FinancingApplication:
     application = get_own_record(FinancingApplication, customer_id, application_id)
     is_in_time = application.accept_by and get_current_time() < application.accept_by
     if application.status is not FinancingApplicationStatus.APPROVED or not is_in_time:
         raise ApplicationStatusError(f"Application {application_id} has no valid approval")
+    check_security_hold(customer_id)
     return application
 
 
@@ -52,7 +54,7 @@ def price_final_terms(
 
 
 def quote_acceptance(customer_id: UUID, application_id: UUID) -> QuoteResponse:
-    application = get_approved_application(customer_id, application_id)
+    application = get_acceptable_application(customer_id, application_id)
     terms = price_final_terms(application)
     details: TransactionDetails
     if isinstance(terms, PawnTerms):
@@ -83,7 +85,7 @@ def sign_application(
     customer_id: UUID, application_id: UUID, terms: FinancingTerms
 ) -> FinancingApplication:
     """The quoted gold price holds; everything else must still be as quoted."""
-    application = get_approved_application(customer_id, application_id)
+    application = get_acceptable_application(customer_id, application_id)
     if price_final_terms(application, terms.price_per_gram) != terms:
         raise QuoteExpiredError(f"The terms of application {application_id} have changed")
     store_terms(application, terms)

@@ -4,10 +4,10 @@ from datetime import timedelta
 from uuid import UUID
 
 from wafira.api.schemas import LocalizedText
+from wafira.auth.pin import keep_pin_reset_on_refusal, verify_pin
 from wafira.clock import get_business_date
 from wafira.context import get_config
 from wafira.customers.locking import lock_customer
-from wafira.customers.pin import keep_pin_reset_on_refusal, verify_pin
 from wafira.customers.records import lock_record
 from wafira.database import generate_id
 from wafira.financing.contracts.payments import describe_instalment_payment

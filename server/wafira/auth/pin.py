@@ -7,12 +7,16 @@ from uuid import UUID
 
 import sqlalchemy as sa
 
+from wafira.api.schemas import LocalizedText
 from wafira.clock import get_current_time
 from wafira.customers.locking import LockedCustomer
 from wafira.customers.models import Customer
 from wafira.database import db
 from wafira.errors import ApiError
 from wafira.hashing import hash_secret, verify_secret
+from wafira.jobs import publish_pending_tasks
+from wafira.notifications.models import NotificationCategory
+from wafira.notifications.service import notify_customer
 
 MAX_PIN_ATTEMPT_COUNT = 3
 PIN_LOCK_DURATION = timedelta(minutes=30)
@@ -43,6 +47,21 @@ def store_pin_failures(customer_id: UUID, fail_count: int, locked_until: datetim
     )
 
 
+def notify_pin_lock(customer_id: UUID) -> None:
+    minute_count = PIN_LOCK_DURATION // timedelta(minutes=1)
+    notify_customer(
+        customer_id,
+        NotificationCategory.SECURITY,
+        title=LocalizedText(en="Your PIN was locked", id="PIN Anda dikunci"),
+        body=LocalizedText(
+            en=f"Wrong entries locked your PIN for {minute_count} minutes. "
+            "If this was not you, contact the bank.",
+            id=f"PIN Anda dikunci {minute_count} menit karena salah dimasukkan. "
+            "Jika bukan Anda, hubungi bank.",
+        ),
+    )
+
+
 def verify_pin(customer: LockedCustomer, pin: str) -> None:
     """Call before any other write: a wrong PIN commits the transaction, to keep its count.
 
@@ -61,7 +80,9 @@ def verify_pin(customer: LockedCustomer, pin: str) -> None:
         db.session.commit()
         raise PinIncorrectError("pin is incorrect", remaining_attempt_count=remaining_attempt_count)
     store_pin_failures(customer.id, 0, now + PIN_LOCK_DURATION)
+    notify_pin_lock(customer.id)
     db.session.commit()
+    publish_pending_tasks()
     raise PinLockedError(now + PIN_LOCK_DURATION)
 
 
