@@ -2,6 +2,7 @@ from datetime import timedelta
 
 from wafira.feature import Feature
 from wafira.jobs import Job
+from wafira.ledger.bank_balances import store_balance_snapshot
 from wafira.operations import metrics
 from wafira.operations.cleanup import delete_expired_rows
 from wafira.operations.reconciliation import reconcile_daily, run_reconcile_command
@@ -10,6 +11,10 @@ from wafira.operations.routes import router
 FEATURE = Feature(
     routers=[router],
     blueprints=[metrics.blueprint],
-    jobs=[Job(reconcile_daily, timedelta(hours=1)), Job(delete_expired_rows, timedelta(hours=1))],
+    jobs=[
+        Job(store_balance_snapshot, timedelta(minutes=1)),
+        Job(reconcile_daily, timedelta(hours=1)),
+        Job(delete_expired_rows, timedelta(hours=1)),
+    ],
     commands=[run_reconcile_command],
 )

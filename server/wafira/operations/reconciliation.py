@@ -11,7 +11,6 @@ from flask.cli import with_appcontext
 from wafira.clock import get_business_date, get_current_time
 from wafira.database import db
 from wafira.gold.holdings import find_mismatched_gold_holdings
-from wafira.ledger.bank_balances import store_balance_snapshot
 from wafira.ledger.models import Transaction, TransactionStatus
 from wafira.ledger.verification import find_mismatched_accounts, find_unbalanced_transactions
 from wafira.operations.models import Reconciliation
@@ -54,7 +53,6 @@ def reconcile_books() -> Reconciliation:
     mismatches = [*check_ledger(), *check_returned_payments()]
     for mismatch in mismatches:
         logger.error(mismatch)
-    store_balance_snapshot()
     reconciliation = Reconciliation(business_date=get_business_date(), mismatches=mismatches)
     db.session.add(reconciliation)
     return reconciliation
