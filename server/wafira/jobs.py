@@ -14,7 +14,7 @@ from flask import Flask, current_app
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import InstrumentedAttribute, Mapped, mapped_column
 
-from wafira.clock import get_current_time
+from wafira.clock import get_business_date, get_current_time, to_business_date
 from wafira.database import Base, db
 from wafira.errors import PartnerUnavailableError
 
@@ -55,6 +55,11 @@ def run_job(job: Job) -> None:
         .on_conflict_do_update(index_elements=[JobRun.name], set_={"finished_at": finished_at})
     )
     db.session.commit()
+
+
+def has_finished_today(run: Callable[[], None]) -> bool:
+    job_run = db.session.get(JobRun, run.__name__)
+    return job_run is not None and to_business_date(job_run.finished_at) == get_business_date()
 
 
 def process_rows(

@@ -59,6 +59,14 @@ def test_missed_days_keep_the_previous_value(app, customer, clock, run_jobs):
     assert list_chart_values(customer) == [2_000_000, 2_000_000, 2_000_000, 2_050_000]
 
 
+def test_only_the_first_run_of_a_day_stores_snapshots(customer, clock, run_jobs):
+    run_jobs("snapshot_portfolios")
+    give_gold(customer, 1)
+    run_jobs("snapshot_portfolios")
+    clock.advance(days=1)
+    assert list_chart_values(customer) == [2_000_000]
+
+
 def test_the_chart_falls_to_zero_after_everything_is_sold(customer, clock, run_jobs):
     give_gold(customer, 1)
     run_jobs("snapshot_portfolios")

@@ -16,7 +16,7 @@ from wafira.deposits.models import Deposit, DepositStatus
 from wafira.funds.models import FundHolding
 from wafira.gold.models import GoldHolding
 from wafira.investing.charts import ChartPoint, ChartRange, ValueChart, build_chart
-from wafira.jobs import process_rows
+from wafira.jobs import has_finished_today, process_rows
 from wafira.portfolio.models import PortfolioSnapshot
 from wafira.portfolio.valuation import IS_FUND_HELD, value_holdings
 
@@ -46,8 +46,13 @@ def store_snapshot(customer_id: UUID) -> None:
 
 
 def snapshot_portfolios() -> None:
-    """A customer who sold everything gets one last snapshot, of zero."""
+    """A customer who sold everything gets one last snapshot, of zero.
+
+    The query reads every customer, so only the day's first complete run makes it.
+    """
     today = get_business_date()
+    if has_finished_today(snapshot_portfolios):
+        return
     gold_grams = GoldHolding.free_grams + GoldHolding.reserved_grams + GoldHolding.pledged_grams
     is_investor = sa.or_(
         select_last_value(Customer.id, today).scalar_subquery() > 0,
