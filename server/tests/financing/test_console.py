@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 
 from tests.financing.helpers import (
@@ -9,6 +11,8 @@ from tests.financing.helpers import (
     submit_order,
 )
 from tests.support.console import StaffClient
+from wafira.database import db
+from wafira.financing.models import Pawn
 
 
 def test_review_shows_the_income_document_and_obligations(app, customer):
@@ -55,6 +59,19 @@ def test_pawn_is_listed_once_overdue(app, customer, advance_days, day_count, is_
     advance_days(day_count)
 
     assert (pawn_id in StaffClient(app, "reviewer").get("/console/pawns").text) is is_listed
+
+
+def test_overdue_pawns_are_paged_by_due_date(app, customer, advance_days):
+    first_id, second_id = pawn_ten_grams(customer), pawn_ten_grams(customer)
+    with app.app_context():
+        db.session.get_one(Pawn, first_id).due_date += timedelta(days=1)
+        db.session.commit()
+    advance_days(122)
+
+    page = StaffClient(app, "reviewer").get(f"/console/pawns?cursor={second_id}").text
+
+    assert first_id in page
+    assert f"/pawns/{second_id}" not in page
 
 
 @pytest.mark.parametrize(

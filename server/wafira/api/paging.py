@@ -27,18 +27,23 @@ class Page(Generic[Record]):
 
 
 def fetch_page(
-    statement: sa.Select[Record], query: PageQuery, *, is_oldest_first: bool = False
+    statement: sa.Select[Record],
+    query: PageQuery,
+    *,
+    is_oldest_first: bool = False,
+    sort_key: str = "created_at",
 ) -> Page[Record]:
-    """Page a select of one model, which needs an index that ends in `(created_at, id)`."""
+    """Page a select of one model, which needs an index that ends in `(<sort_key>, id)`."""
     model = statement.column_descriptions[0]["entity"]
+    sort_column = getattr(model, sort_key)
     if query.cursor:
         cursor_row = aliased(model)
-        cursor_time = sa.select(cursor_row.created_at).where(cursor_row.id == query.cursor)
+        cursor_time = sa.select(getattr(cursor_row, sort_key)).where(cursor_row.id == query.cursor)
         cursor_key = sa.tuple_(cursor_time.scalar_subquery(), sa.literal(query.cursor))
-        key = sa.tuple_(model.created_at, model.id)
+        key = sa.tuple_(sort_column, model.id)
         statement = statement.where(key > cursor_key if is_oldest_first else key < cursor_key)
     direction = sa.asc if is_oldest_first else sa.desc
-    statement = statement.order_by(direction(model.created_at), direction(model.id))
+    statement = statement.order_by(direction(sort_column), direction(model.id))
     rows = db.session.scalars(statement.limit(query.limit + 1)).all()
     items = rows[: query.limit]
     last_item: Any = items[-1] if len(rows) > query.limit else None

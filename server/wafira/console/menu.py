@@ -24,8 +24,7 @@ def count_open_reviews(kind: str | None) -> int:
     statement = sa.select(Review.id).where(Review.status == ReviewStatus.OPEN)
     if kind:
         statement = statement.where(Review.kind == kind)
-    # The order makes the planner read the partial index, never the table with its closed rows.
-    return count_rows(statement.order_by(Review.created_at, Review.id))
+    return count_rows(statement, Review.created_at)
 
 
 def list_menu_items() -> Iterator[MenuItem]:

@@ -18,9 +18,14 @@ MAX_SEARCH_LENGTH = 100
 MIN_SEARCH_LENGTH = 3
 
 
-def count_rows(statement: sa.Select[*tuple[Any, ...]]) -> int:
-    """Count at most `MAX_COUNT` rows, which the menu shows as "99+"."""
-    rows = statement.limit(MAX_COUNT).subquery()
+def count_rows(
+    statement: sa.Select[*tuple[Any, ...]], index_column: sa.SQLColumnExpression[Any]
+) -> int:
+    """Count at most `MAX_COUNT` rows, which the menu shows as "99+".
+
+    Ordering by `index_column` makes the planner read that partial index, never the whole table.
+    """
+    rows = statement.order_by(index_column).limit(MAX_COUNT).subquery()
     return db.session.execute(sa.select(sa.func.count()).select_from(rows)).scalar_one()
 
 
@@ -29,11 +34,11 @@ def get_record_or_404(model: type[Record], record_id: object) -> Record:
 
 
 def fetch_requested_page(
-    statement: sa.Select[Record], *, is_oldest_first: bool = False
+    statement: sa.Select[Record], *, is_oldest_first: bool = False, sort_key: str = "created_at"
 ) -> Page[Record]:
     """Fetch the page that the `pager` macro's link asks for."""
     query = PageQuery(cursor=request.args.get("cursor", type=UUID), limit=PAGE_SIZE)
-    return fetch_page(statement, query, is_oldest_first=is_oldest_first)
+    return fetch_page(statement, query, is_oldest_first=is_oldest_first, sort_key=sort_key)
 
 
 def get_search_text() -> str:

@@ -209,7 +209,7 @@ class Pawn(Base):
         sa.Index(
             None, "next_notice_date", postgresql_where=sa.text("next_notice_date IS NOT NULL")
         ),
-        sa.Index(None, "due_date", postgresql_where=sa.text("status = 'active'")),
+        sa.Index(None, "due_date", "id", postgresql_where=sa.text("status = 'active'")),
     )
 
     id: Mapped[ApplicationId] = mapped_column(primary_key=True)

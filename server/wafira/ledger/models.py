@@ -89,7 +89,12 @@ class Transaction(Base):
             # Every search reads the whole pending list; this is the smallest size, in kB.
             postgresql_with={"gin_pending_list_limit": 64},
         ),
-        sa.Index(None, "next_check_at", postgresql_where=sa.text("status = 'pending'")),
+        sa.Index(
+            "ix_transactions_pending",
+            "created_at",
+            "id",
+            postgresql_where=sa.text("status = 'pending'"),
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -138,11 +143,13 @@ class LedgerEntry(Base):
     __tablename__ = "ledger_entries"
     __table_args__ = (
         sa.CheckConstraint("(account_id IS NULL) <> (bank_account IS NULL)", name="one_account"),
+        # With `amount`, a statement's opening balance is summed without reading the table.
         sa.Index(
-            None, "account_id", "created_at", postgresql_where=sa.text("account_id IS NOT NULL")
-        ),
-        sa.Index(
-            None, "bank_account", "created_at", postgresql_where=sa.text("bank_account IS NOT NULL")
+            None,
+            "account_id",
+            "created_at",
+            postgresql_include=["amount"],
+            postgresql_where=sa.text("account_id IS NOT NULL"),
         ),
         {"info": APPEND_ONLY},
     )

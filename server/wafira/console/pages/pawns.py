@@ -34,13 +34,13 @@ PAGE.add_menu_entry(
     MenuGroup.REVIEWS,
     "Overdue pawns",
     "list_overdue_pawns",
-    lambda: count_rows(select_overdue_pawns()),
+    lambda: count_rows(select_overdue_pawns(), Pawn.due_date),
 )
 
 
 @PAGE.get("/pawns")
 def list_overdue_pawns() -> str:
-    page = fetch_requested_page(select_overdue_pawns(), is_oldest_first=True)
+    page = fetch_requested_page(select_overdue_pawns(), is_oldest_first=True, sort_key="due_date")
     customer_ids = [pawn.customer_id for pawn in page.items]
     customers = db.session.scalars(sa.select(Customer).where(Customer.id.in_(customer_ids)))
     names = {customer.id: customer.full_name for customer in customers}

@@ -23,7 +23,7 @@ class ReplyForm(ConsoleForm):
 
 
 def count_delayed_payments() -> int:
-    return count_rows(sa.select(Transaction.id).where(is_delayed()))
+    return count_rows(sa.select(Transaction.id).where(is_delayed()), Transaction.created_at)
 
 
 PAGE = ConsolePage("support", StaffRole.REVIEWER)

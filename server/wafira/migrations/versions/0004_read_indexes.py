@@ -1,0 +1,33 @@
+"""Index opening balances, delayed payments and overdue pawns as their queries read them."""
+
+import sqlalchemy as sa
+from alembic import op
+
+revision = "0004"
+down_revision = "0003"
+
+
+def upgrade() -> None:
+    op.drop_index("ix_ledger_entries_bank_account_created_at")
+    op.drop_index("ix_ledger_entries_account_id_created_at")
+    op.create_index(
+        "ix_ledger_entries_account_id_created_at",
+        "ledger_entries",
+        ["account_id", "created_at"],
+        postgresql_include=["amount"],
+        postgresql_where=sa.text("account_id IS NOT NULL"),
+    )
+    op.drop_index("ix_transactions_next_check_at")
+    op.create_index(
+        "ix_transactions_pending",
+        "transactions",
+        ["created_at", "id"],
+        postgresql_where=sa.text("status = 'pending'"),
+    )
+    op.drop_index("ix_pawns_due_date")
+    op.create_index(
+        "ix_pawns_due_date_id",
+        "pawns",
+        ["due_date", "id"],
+        postgresql_where=sa.text("status = 'active'"),
+    )
