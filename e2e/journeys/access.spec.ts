@@ -1,6 +1,7 @@
 import { captureConsole, expect, test, type Phone, type TestCustomer } from '../support';
 import { openConsole } from '../support/console';
 import {
+  APPLICANT,
   createPin,
   openReview,
   sendPhoto,
@@ -45,15 +46,56 @@ test('a customer who forgot the PIN sets a new one from the lock screen', async 
   await expect(phone.findControl('Profile')).toBeVisible();
 });
 
+async function openRecovery(phone: Phone) {
+  await phone.launch();
+  await phone.tap('Sign in');
+  await phone.tap('Lost your number or e-mail?');
+}
+
+test('a recovery resumes at its step after a restart', async ({ phone }) => {
+  await openRecovery(phone);
+  await verifyContacts(phone, APPLICANT);
+  await phone.expectText('Confirm it is you');
+
+  await openRecovery(phone);
+
+  await phone.expectText('Confirm it is you');
+});
+
+test('a recovery older than 30 minutes starts afresh', async ({ phone }) => {
+  await openRecovery(phone);
+  await verifyContacts(phone, APPLICANT);
+  await phone.expectText('Confirm it is you');
+  await phone.launch();
+  await phone.tap('Sign in');
+  await phone.advanceClock({ minutes: 31 });
+
+  await phone.tap('Lost your number or e-mail?');
+
+  await phone.fill('Mobile number', APPLICANT.phone);
+  await phone.expectText('Where can we reach you now?');
+});
+
+test('going back in a verified recovery asks before discarding it', async ({ phone }) => {
+  await openRecovery(phone);
+  await verifyContacts(phone, APPLICANT);
+  await phone.expectText('Confirm it is you');
+
+  await phone.tap('Back');
+  await phone.expectText('Start again?');
+  await phone.capture('access/recovery-restart');
+  await phone.tap('Start again');
+
+  await phone.expectText('Where can we reach you now?');
+});
+
 test('a customer who lost the number signs in with a new one after review', async ({
   phone,
   bank,
 }) => {
   const customer = await bank.createCustomer();
   const contacts = { phone: '+6281377770001', email: customer.email };
-  await phone.launch();
-  await phone.tap('Sign in');
-  await phone.tap('Lost your number or e-mail?');
+  await openRecovery(phone);
   await phone.capture('access/recovery-contacts');
   await verifyContacts(phone, contacts);
   await fillIdentity(phone, customer);

@@ -7,8 +7,7 @@ import { z } from 'zod';
 import type { RootScreenProps } from '../../navigation/types';
 import { api, hasErrorCode, invalidatePath } from '../../services/api';
 import { formatPhoneNumber } from '../../utils/formatNumbers';
-import { createEmailField, createPhoneField } from '../../utils/formFields';
-import { VerificationSteps, type Verification } from '../auth';
+import { createIdentitySchema, getIdentityFieldProps, VerificationSteps, type Verification } from '../auth';
 import {
   Button,
   ErrorNotice,
@@ -20,32 +19,18 @@ import {
 } from '../common';
 import { SecurityCapNotice } from './components/SecurityCapNotice';
 
-const CONTACTS = {
-  phone: {
-    labelKey: 'auth.phone',
-    inputMode: 'tel',
-    createField: createPhoneField,
-    format: formatPhoneNumber,
-  },
-  email: {
-    labelKey: 'auth.email.label',
-    inputMode: 'email',
-    createField: createEmailField,
-    format: String,
-  },
-} as const;
+const CONTACT_FORMATTERS = { phone: formatPhoneNumber, email: String };
 
 const isPinError = (error: unknown) => hasErrorCode(error, 'PIN_INCORRECT', 'PIN_LOCKED');
 
 export function ChangeContactScreen({ navigation, route }: RootScreenProps<'ChangeContact'>) {
   const { t } = useTranslation();
   const { contact } = route.params;
-  const { labelKey, inputMode, createField, format } = CONTACTS[contact];
   const [valueAwaitingPin, setValueAwaitingPin] = useState<string | null>(null);
   const [verification, setVerification] = useState<Verification | null>(null);
   const { control, handleSubmit } = useForm({
     defaultValues: { value: '' },
-    resolver: zodResolver(z.object({ value: createField(t) })),
+    resolver: zodResolver(z.object({ value: createIdentitySchema(t).shape[contact] })),
   });
 
   const start = useMutation({
@@ -105,19 +90,15 @@ export function ChangeContactScreen({ navigation, route }: RootScreenProps<'Chan
       />
       <FormTextField
         control={control}
-        name="value"
-        label={t(labelKey)}
-        inputMode={inputMode}
-        autoComplete={inputMode}
-        autoCapitalize="none"
-        maxLength={254}
+        {...getIdentityFieldProps(t)[contact]}
+ name="value"
         onSubmitEditing={() => handleContinue()}
       />
       <ErrorNotice error={complete.error ?? (isPinError(start.error) ? null : start.error)} />
       <SecurityCapNotice />
       {valueAwaitingPin && (
         <PinSheet
-          subtitle={t('access.contact.pinText', { contact: format(valueAwaitingPin) })}
+          subtitle={t('access.contact.pinText', { contact: CONTACT_FORMATTERS[contact](valueAwaitingPin) })}
           error={start.error}
           isBusy={start.isPending}
           onComplete={start.mutate}

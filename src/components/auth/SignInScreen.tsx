@@ -3,22 +3,22 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { api } from '../../services/api';
-import { createPhoneField } from '../../utils/formFields';
 import { Button, ErrorNotice, FormTextField, Introduction, Screen } from '../common';
 import { LostContactLink } from './components/LostContactLink';
 import { SessionSteps } from './components/SessionSteps';
 import type { Verification } from './components/types';
 import { useDeviceIdentity } from './hooks/useDeviceIdentity';
+import { createIdentitySchema, getIdentityFieldProps } from './utils/identityFields';
 
 export function SignInScreen() {
   const { t } = useTranslation();
+  const fieldProps = getIdentityFieldProps(t);
   const deviceIdentity = useDeviceIdentity();
   const [verification, setVerification] = useState<Verification | null>(null);
   const { control, handleSubmit } = useForm({
     defaultValues: { phone: '' },
-    resolver: zodResolver(z.object({ phone: createPhoneField(t) })),
+    resolver: zodResolver(createIdentitySchema(t).pick({ phone: true })),
   });
   const start = useMutation({
     mutationFn: (phone: string) => api.post('/sign-ins', { body: { phone, ...deviceIdentity } }),
@@ -51,16 +51,7 @@ export function SignInScreen() {
       }
     >
       <Introduction title={t('auth.signIn.heading')} text={t('auth.signIn.text')} />
-      <FormTextField
-        control={control}
-        name="phone"
-        label={t('auth.phone')}
-        placeholder="0812 3456 7890"
-        inputMode="tel"
-        autoComplete="tel"
-        autoFocus
-        onSubmitEditing={() => handleSend()}
-      />
+      <FormTextField control={control} {...fieldProps.phone} autoFocus onSubmitEditing={() => handleSend()} />
       <ErrorNotice error={start.error} />
       <LostContactLink />
     </Screen>

@@ -12,6 +12,7 @@ export { SignOutSheet } from './components/SignOutSheet';
 export { usePublicLink } from './hooks/usePublicLink';
 export { VerificationSteps } from './components/VerificationSteps';
 export { useDeviceIdentity } from './hooks/useDeviceIdentity';
+export { createIdentitySchema, getIdentityFieldProps } from './utils/identityFields';
 
 export const authFeature: AppFeature = {
   signedOutScreens: { Welcome: WelcomeScreen, Activation: ActivationScreen, SignIn: SignInScreen },

@@ -1,5 +1,8 @@
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import type { RootScreenProps } from '../../navigation/types';
+import { StyleSheet } from 'react-native';
+import { useAppNavigation } from '../../hooks/useAppNavigation';
+import { spacing } from '../../theme';
 import type { Shortcut } from '../../types/feature';
 import {
   Card,
@@ -11,8 +14,9 @@ import {
   ShortcutTiles,
   SkeletonRows,
   Text,
+  useRefreshControl,
 } from '../common';
-import { SavedNumberList } from './components/SavedNumberList';
+import { SavedNumberRow } from './components/SavedNumberRow';
 import { useSavedNumbers } from './hooks/useSavedNumbers';
 import type { BillerCategory } from './types';
 import { CATEGORY_STYLES } from './utils/categories';
@@ -32,11 +36,11 @@ function createShortcut(category: BillerCategory): Shortcut {
   };
 }
 
-export function BillsScreen({ navigation }: RootScreenProps<'Bills'>) {
+function ListHeader() {
   const { t } = useTranslation();
-  const savedQuery = useSavedNumbers();
+  const navigation = useAppNavigation();
   return (
-    <Screen title={t('bills.hubTitle')} onRefresh={savedQuery.refetch}>
+    <Column gap="lg" style={styles.header}>
       <Card isList>
         {MAIN_CATEGORIES.map((category) => (
           <ListRow
@@ -54,18 +58,36 @@ export function BillsScreen({ navigation }: RootScreenProps<'Bills'>) {
           <ShortcutTiles key={categories[0]} shortcuts={categories.map(createShortcut)} />
         ))}
       </Column>
-      <QueryView query={savedQuery} skeleton={<SkeletonRows rowCount={2} />}>
-        {({ items }) =>
-          items.length > 0 ? (
-            <SavedNumberList savedNumbers={items} />
-          ) : (
-            <Column gap="xs">
-              <SectionHeader title={t('bills.saved.title')} />
-              <Text color="textMuted">{t('bills.saved.emptyHint')}</Text>
-            </Column>
-          )
+      <SectionHeader title={t('bills.saved.title')} />
+    </Column>
+  );
+}
+
+export function BillsScreen() {
+  const { t } = useTranslation();
+  const savedQuery = useSavedNumbers();
+  const refreshControl = useRefreshControl(savedQuery.refetch);
+  return (
+    <Screen title={t('bills.hubTitle')} layout="fill">
+      <FlashList
+        data={savedQuery.data?.items}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <SavedNumberRow savedNumber={item} />}
+        ListHeaderComponent={ListHeader}
+        ListEmptyComponent={
+          <QueryView query={savedQuery} skeleton={<SkeletonRows rowCount={2} />}>
+            {() => <Text color="textMuted">{t('bills.saved.emptyHint')}</Text>}
+          </QueryView>
         }
-      </QueryView>
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  header: { paddingVertical: spacing.xs },
+  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+});

@@ -1,14 +1,21 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Card, Column, ListRow, Screen, Text } from '../common';
+import { spacing } from '../../theme';
+import { Card, Column, ListRow, Screen, SectionHeader, Sheet, Text } from '../common';
+import licences from './generated/licences.json';
 
-const CREDITS = ['fonts', 'icons', 'regions', 'software'] as const;
+const CREDITS = ['fonts', 'icons', 'regions'] as const;
 
-export function LicencesScreen() {
+type LicensedComponent = (typeof licences.components)[number];
+
+function Credits() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   return (
-    <Screen title={t('profile.licences.title')}>
+    <Column gap="lg">
       <Card isList>
         <ListRow
           icon="book-open-page-variant-outline"
@@ -27,6 +34,34 @@ export function LicencesScreen() {
           </Column>
         ))}
       </Card>
+      <SectionHeader title={t('profile.licences.texts')} />
+    </Column>
+  );
+}
+
+export function LicencesScreen() {
+  const { t } = useTranslation();
+  const [openComponent, setOpenComponent] = useState<LicensedComponent>();
+  return (
+    <Screen title={t('profile.licences.title')} layout="fill">
+      <FlashList
+        data={licences.components}
+        keyExtractor={({ name }) => name}
+        renderItem={({ item }) => (
+          <ListRow title={item.name} subtitle={item.licence} onPress={() => setOpenComponent(item)} />
+        )}
+        ListHeaderComponent={Credits}
+        contentContainerStyle={styles.content}
+      />
+      {openComponent && (
+        <Sheet title={openComponent.name} onClose={() => setOpenComponent(undefined)}>
+          <Text color="textSecondary">{licences.texts[openComponent.textIndex]}</Text>
+        </Sheet>
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.gutter },
+});

@@ -9,24 +9,23 @@ function PersonalData({ data }: { data: Schemas['PersonalDataResponse'] }) {
   const { t } = useTranslation();
   // An account opened at a branch can have any text as its occupation.
   const occupations: Record<string, string> = t('onboarding.occupations', { returnObjects: true });
-  const values = {
-    fullName: data.fullName,
-    nationalId: data.maskedNationalId,
-    birthDate: data.birthDate && formatDate(data.birthDate),
-    address: data.address,
-    occupation: data.occupation && (occupations[data.occupation] ?? data.occupation),
-    incomeBand: data.incomeBand && t(`onboarding.incomeBands.${data.incomeBand}`),
-  };
-  const names = (Object.keys(values) as (keyof typeof values)[]).filter((name) => values[name]);
+  const rows = [
+    { label: t('onboarding.data.fullName'), value: data.fullName },
+    { label: t('auth.fields.nationalId'), value: data.maskedNationalId },
+    { label: t('auth.fields.birthDate'), value: data.birthDate && formatDate(data.birthDate) },
+    { label: t('onboarding.data.address'), value: data.address },
+    { label: t('onboarding.data.occupation'), value: data.occupation && (occupations[data.occupation] ?? data.occupation) },
+    { label: t('onboarding.data.incomeBand'), value: data.incomeBand && t(`onboarding.incomeBands.${data.incomeBand}`) },
+  ].filter(({ value }) => value);
   return (
     <>
       <Card gap="lg">
-        {names.map((name) => (
-          <Column key={name}>
+        {rows.map(({ label, value }) => (
+          <Column key={label}>
             <Text variant="caption" color="textMuted">
-              {t(`onboarding.data.${name}`)}
+              {label}
             </Text>
-            <Text variant="rowTitle">{values[name]}</Text>
+            <Text variant="rowTitle">{value}</Text>
           </Column>
         ))}
       </Card>

@@ -59,6 +59,14 @@ export const access = {
       id: 'Tanpa PIN, permintaan perlu diperiksa oleh dua petugas kami.',
     },
     withoutPin: { en: 'Send without PIN', id: 'Kirim tanpa PIN' },
+    restart: {
+      title: { en: 'Start again?', id: 'Mulai dari awal?' },
+      text: {
+        en: 'Your request has not been sent. You will need new codes and new photos.',
+        id: 'Permintaan Anda belum terkirim. Verifikasi kode dan foto perlu diulang.',
+      },
+      action: { en: 'Start again', id: 'Mulai dari awal' },
+    },
     sentTitle: { en: 'Request sent', id: 'Permintaan terkirim' },
     sentText: {
       en: 'Our staff will compare your photos with your account, and send the result to the number and e-mail you just verified. Then you can sign in with them.',

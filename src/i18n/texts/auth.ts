@@ -1,6 +1,16 @@
 export const auth = {
   activate: { en: 'Activate existing account', id: 'Aktivasi rekening yang ada' },
-  phone: { en: 'Mobile number', id: 'Nomor ponsel' },
+  fields: {
+    phone: { en: 'Mobile number', id: 'Nomor ponsel' },
+    email: { en: 'E-mail address', id: 'Alamat e-mail' },
+    emailPlaceholder: { en: 'name@example.com', id: 'nama@contoh.com' },
+    nationalId: { en: 'ID number (NIK)', id: 'Nomor KTP (NIK)' },
+    birthDate: { en: 'Date of birth', id: 'Tanggal lahir' },
+    accountNumber: { en: 'Account number', id: 'Nomor rekening' },
+    cardLastDigits: { en: 'Last 6 digits of your card', id: '6 angka terakhir kartu' },
+    cardHint: { en: 'On the front of your debit card', id: 'Tertera di bagian depan kartu debit' },
+    digits: { en: '{{digitCount}} digits', id: '{{digitCount}} angka' },
+  },
   sendCode: { en: 'Send code', id: 'Kirim kode' },
   alreadyActivated: {
     en: 'This account is already activated. Sign in with its PIN.',
@@ -40,11 +50,6 @@ export const auth = {
       en: 'We match these with your account, then send a code to your registered phone.',
       id: 'Kami cocokkan dengan rekening Anda, lalu kirim kode ke nomor ponsel yang terdaftar.',
     },
-    accountNumber: { en: 'Account number', id: 'Nomor rekening' },
-    accountNumberPlaceholder: { en: '10 digits', id: '10 angka' },
-    cardLastDigits: { en: 'Last 6 digits of your card', id: '6 angka terakhir kartu' },
-    cardHint: { en: 'On the front of your debit card', id: 'Tertera di bagian depan kartu debit' },
-    birthDate: { en: 'Date of birth', id: 'Tanggal lahir' },
   },
   signIn: {
     title: { en: 'Sign in', id: 'Masuk' },
@@ -82,7 +87,6 @@ export const auth = {
       en: 'It protects your account when you sign in on a new phone.',
       id: 'E-mail melindungi akun Anda saat masuk dari ponsel baru.',
     },
-    label: { en: 'E-mail address', id: 'Alamat e-mail' },
     change: { en: 'Use another address', id: 'Pakai alamat lain' },
   },
   errors: {

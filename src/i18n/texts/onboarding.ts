@@ -102,9 +102,6 @@ export const onboarding = {
     },
     fullName: { en: 'Full name', id: 'Nama lengkap' },
     fullNameError: { en: 'Enter your name as on your ID card.', id: 'Masukkan nama sesuai KTP.' },
-    nationalId: { en: 'ID number (NIK)', id: 'Nomor KTP (NIK)' },
-    nationalIdPlaceholder: { en: '16 digits', id: '16 angka' },
-    birthDate: { en: 'Date of birth', id: 'Tanggal lahir' },
     address: { en: 'Address', id: 'Alamat' },
     addressError: {
       en: 'Enter the street, district and city.',

@@ -51,14 +51,10 @@ export const profile = {
     },
     regions: { en: 'Cities and regencies', id: 'Kota dan kabupaten' },
     regionsText: {
-      en: 'Names from idn-area-data (ODbL). Coordinates from GeoNames (CC BY 4.0) and the Countries States Cities Database (ODbL).',
-      id: 'Nama dari idn-area-data (ODbL). Koordinat dari GeoNames (CC BY 4.0) dan Countries States Cities Database (ODbL).',
+      en: 'Names from idn-area-data and some coordinates from the Countries States Cities Database, under the Open Database License (opendatacommons.org/licenses/odbl/1-0). Other coordinates from GeoNames, under CC BY 4.0 (creativecommons.org/licenses/by/4.0).',
+      id: 'Nama dari idn-area-data dan sebagian koordinat dari Countries States Cities Database, berlisensi Open Database License (opendatacommons.org/licenses/odbl/1-0). Koordinat lainnya dari GeoNames, berlisensi CC BY 4.0 (creativecommons.org/licenses/by/4.0).',
     },
-    software: { en: 'Open-source software', id: 'Perangkat lunak sumber terbuka' },
-    softwareText: {
-      en: 'Built with React Native, React Navigation, React Native Paper, TanStack Query, VisionCamera and Adhan (MIT License), among others.',
-      id: 'Dibangun dengan React Native, React Navigation, React Native Paper, TanStack Query, VisionCamera, dan Adhan (Lisensi MIT), serta lainnya.',
-    },
+    texts: { en: 'Licence texts', id: 'Naskah lisensi' },
   },
   signOut: { en: 'Sign out', id: 'Keluar' },
   signOutTitle: { en: 'Sign out of Wafira?', id: 'Keluar dari Wafira?' },

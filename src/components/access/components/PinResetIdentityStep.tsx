@@ -2,9 +2,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { api, type Schemas } from '../../../services/api';
-import { createDateField, createDigitsField } from '../../../utils/formFields';
+import { createIdentitySchema, getIdentityFieldProps } from '../../auth';
 import {
   Button,
   ErrorNotice,
@@ -27,11 +26,10 @@ export function PinResetIdentityStep({
   onMatch,
 }: PinResetIdentityStepProps) {
   const { t } = useTranslation();
+  const fieldProps = getIdentityFieldProps(t);
   const { control, handleSubmit } = useForm({
     defaultValues: { nationalId: '', birthDate: '' },
-    resolver: zodResolver(
-      z.object({ nationalId: createDigitsField(t, 16), birthDate: createDateField(t) })
-    ),
+    resolver: zodResolver(createIdentitySchema(t).pick({ nationalId: true, birthDate: true })),
   });
   const check = useMutation({
     mutationFn: (body: Schemas['IdentityRequest']) => api.post('/pin-resets/identity', { body }),
@@ -54,19 +52,8 @@ export function PinResetIdentityStep({
         title={t('access.reset.identityHeading')}
         text={t('access.reset.identityText')}
       />
-      <FormTextField
-        control={control}
-        name="nationalId"
-        label={t('onboarding.data.nationalId')}
-        placeholder={t('onboarding.data.nationalIdPlaceholder')}
-        inputMode="numeric"
-      />
-      <FormDateField
-        control={control}
-        name="birthDate"
-        label={t('onboarding.data.birthDate')}
-        onSubmitEditing={() => handleContinue()}
-      />
+      <FormTextField control={control} {...fieldProps.nationalId} />
+      <FormDateField control={control} {...fieldProps.birthDate} onSubmitEditing={() => handleContinue()} />
       <ErrorNotice error={check.error} />
     </Screen>
   );

@@ -5,7 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { api, type Schemas } from '../../../services/api';
-import { createDateField, createDigitsField, createPhoneField } from '../../../utils/formFields';
+import { createIdentitySchema, getIdentityFieldProps } from '../../auth';
 import {
   Button,
   Column,
@@ -20,17 +20,14 @@ import {
 } from '../../common';
 
 function createSchema(t: TFunction) {
-  const createOptionalDigitsField = (digitCount: number) =>
-    z
-      .string()
-      .transform((text) => text.trim() || null)
-      .pipe(createDigitsField(t, digitCount).nullable());
+  const { phone, nationalId, birthDate, accountNumber, cardLastDigits } = createIdentitySchema(t).shape;
+  const optionalText = z.string().transform((text) => text.trim() || null);
   return z.object({
-    registeredPhone: createPhoneField(t),
-    nationalId: createDigitsField(t, 16),
-    birthDate: createDateField(t),
-    accountNumber: createOptionalDigitsField(10),
-    cardLastDigits: createOptionalDigitsField(6),
+    registeredPhone: phone,
+    nationalId,
+    birthDate,
+    accountNumber: optionalText.pipe(accountNumber.nullable()),
+    cardLastDigits: optionalText.pipe(cardLastDigits.nullable()),
   });
 }
 
@@ -46,6 +43,7 @@ export function RecoveryIdentityStep({
   onMatch,
 }: RecoveryIdentityStepProps) {
   const { t } = useTranslation();
+  const fieldProps = getIdentityFieldProps(t);
   const { control, handleSubmit } = useForm({
     defaultValues: {
       registeredPhone: '',
@@ -78,39 +76,21 @@ export function RecoveryIdentityStep({
         title={t('access.reset.identityHeading')}
         text={t('access.reset.identityText')}
       />
+      <FormTextField control={control} {...fieldProps.nationalId} />
+      <FormDateField control={control} {...fieldProps.birthDate} />
       <FormTextField
         control={control}
-        name="nationalId"
-        label={t('onboarding.data.nationalId')}
-        placeholder={t('onboarding.data.nationalIdPlaceholder')}
-        inputMode="numeric"
-      />
-      <FormDateField control={control} name="birthDate" label={t('onboarding.data.birthDate')} />
-      <FormTextField
-        control={control}
+        {...fieldProps.phone}
         name="registeredPhone"
         label={t('access.recovery.registeredPhone')}
         hint={t('access.recovery.registeredPhoneHint')}
-        inputMode="tel"
       />
       <Column gap="xs">
         <SectionHeader title={t('access.recovery.cardTitle')} />
         <Text color="textSecondary">{t('access.recovery.cardText')}</Text>
       </Column>
-      <FormTextField
-        control={control}
-        name="accountNumber"
-        label={t('auth.activation.accountNumber')}
-        placeholder={t('auth.activation.accountNumberPlaceholder')}
-        inputMode="numeric"
-      />
-      <FormTextField
-        control={control}
-        name="cardLastDigits"
-        label={t('auth.activation.cardLastDigits')}
-        hint={t('auth.activation.cardHint')}
-        inputMode="numeric"
-      />
+      <FormTextField control={control} {...fieldProps.accountNumber} />
+      <FormTextField control={control} {...fieldProps.cardLastDigits} />
     </Screen>
   );
 }

@@ -3,9 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { api } from '../../../services/api';
-import { createEmailField, createPhoneField } from '../../../utils/formFields';
 import {
   Button,
   ErrorNotice,
@@ -17,6 +15,7 @@ import {
 } from '../../common';
 import { useDeviceIdentity } from '../hooks/useDeviceIdentity';
 import type { Verification } from './types';
+import { createIdentitySchema, getIdentityFieldProps } from '../utils/identityFields';
 
 interface ContactsStepProps {
   path: '/onboarding/verifications' | '/recoveries';
@@ -40,10 +39,11 @@ export function ContactsStep({
   children,
 }: ContactsStepProps) {
   const { t } = useTranslation();
+  const fieldProps = getIdentityFieldProps(t);
   const deviceIdentity = useDeviceIdentity();
   const { control, handleSubmit } = useForm({
     defaultValues: { phone: '', email: '' },
-    resolver: zodResolver(z.object({ phone: createPhoneField(t), email: createEmailField(t) })),
+    resolver: zodResolver(createIdentitySchema(t).pick({ phone: true, email: true })),
   });
   const start = useMutation({
     mutationFn: (contacts: { phone: string; email: string }) =>
@@ -65,24 +65,8 @@ export function ContactsStep({
         }
       >
         <Introduction title={heading} text={text} />
-        <FormTextField
-          control={control}
-          name="phone"
-          label={t('auth.phone')}
-          placeholder="0812 3456 7890"
-          inputMode="tel"
-          autoComplete="tel"
-        />
-        <FormTextField
-          control={control}
-          name="email"
-          label={t('auth.email.label')}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          maxLength={254}
-          onSubmitEditing={() => handleSend()}
-        />
+        <FormTextField control={control} {...fieldProps.phone} />
+        <FormTextField control={control} {...fieldProps.email} onSubmitEditing={() => handleSend()} />
         {start.error ? <ErrorNotice error={start.error} /> : <Notice text={notice} />}
       </Screen>
     )

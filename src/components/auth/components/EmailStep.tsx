@@ -2,17 +2,17 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { z } from 'zod';
 import { api } from '../../../services/api';
-import { createEmailField } from '../../../utils/formFields';
 import { Button, ErrorNotice, FormTextField, Introduction, Screen } from '../../common';
+import { createIdentitySchema, getIdentityFieldProps } from '../utils/identityFields';
 import type { VerificationStepProps } from './types';
 
 export function EmailStep({ verification, onChange, header }: VerificationStepProps) {
   const { t } = useTranslation();
+  const fieldProps = getIdentityFieldProps(t);
   const { control, handleSubmit } = useForm({
     defaultValues: { email: '' },
-    resolver: zodResolver(z.object({ email: createEmailField(t) })),
+    resolver: zodResolver(createIdentitySchema(t).pick({ email: true })),
   });
   const send = useMutation({
     mutationFn: (email: string) =>
@@ -26,16 +26,7 @@ export function EmailStep({ verification, onChange, header }: VerificationStepPr
       footer={<Button label={t('auth.sendCode')} isLoading={send.isPending} onPress={handleSend} />}
     >
       <Introduction title={t('auth.email.title')} text={t('auth.email.text')} />
-      <FormTextField
-        control={control}
-        name="email"
-        label={t('auth.email.label')}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoFocus
-        onSubmitEditing={() => handleSend()}
-      />
+      <FormTextField control={control} {...fieldProps.email} autoFocus onSubmitEditing={() => handleSend()} />
       <ErrorNotice error={send.error} />
     </Screen>
   );

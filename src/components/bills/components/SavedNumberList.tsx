@@ -1,23 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { getBusinessDate, toBankTime } from '../../../utils/formatDates';
-import { Card, Column, ListRow, Pill, SectionHeader } from '../../common';
-import { cacheBiller } from '../hooks/useBillers';
+import { Card, Column, SectionHeader } from '../../common';
 import type { SavedBillNumber } from '../types';
-import { CATEGORY_STYLES } from '../utils/categories';
-import { describeCustomerNumber } from '../utils/customerNumbers';
-
-function DueDatePill({ dueDate }: { dueDate: string }) {
-  const { t } = useTranslation();
-  return dueDate < getBusinessDate() ? (
-    <Pill tone="error" label={t('bills.saved.overdue')} />
-  ) : (
-    <Pill
-      tone="warning"
-      label={t('bills.saved.due', { dueDay: toBankTime(dueDate).format('D MMM') })}
-    />
-  );
-}
+import { SavedNumberRow } from './SavedNumberRow';
 
 interface SavedNumberListProps {
   savedNumbers: SavedBillNumber[];
@@ -27,7 +11,6 @@ interface SavedNumberListProps {
 /** Renders nothing for an empty list. */
 export function SavedNumberList({ savedNumbers, title }: SavedNumberListProps) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   if (savedNumbers.length === 0) {
     return null;
   }
@@ -35,19 +18,7 @@ export function SavedNumberList({ savedNumbers, title }: SavedNumberListProps) {
     <Column gap="md">
       <SectionHeader title={title ?? t('bills.saved.title')} />
       <Card isList>
-        {savedNumbers.map(({ id, biller, customerNumber, nickname, nextDueDate }) => (
-          <ListRow
-            key={id}
-            {...CATEGORY_STYLES[biller.category]}
-            title={nickname}
-            subtitle={describeCustomerNumber(biller, customerNumber)}
-            trailing={nextDueDate ? <DueDatePill dueDate={nextDueDate} /> : undefined}
-            onPress={() => {
-              cacheBiller(biller);
-              navigation.navigate('BillInquiry', { billerId: biller.id, customerNumber });
-            }}
-          />
-        ))}
+        {savedNumbers.map((savedNumber) => <SavedNumberRow key={savedNumber.id} savedNumber={savedNumber} />)}
       </Card>
     </Column>
   );

@@ -8,8 +8,8 @@ import { z } from 'zod';
 import { getErrorText } from '../../../i18n';
 import { onboarding } from '../../../i18n/texts/onboarding';
 import { api, hasErrorCode, type Schemas } from '../../../services/api';
-import { createDateField, createDigitsField } from '../../../utils/formFields';
 import { cleanPastedText } from '../../../utils/parseInput';
+import { createIdentitySchema, getIdentityFieldProps } from '../../auth';
 import {
   Button,
   Card,
@@ -31,11 +31,12 @@ import { FormChoiceField } from './FormChoiceField';
 function createSchema(t: TFunction) {
   const createChoiceField = <Value extends string>(texts: Record<Value, unknown>) =>
     z.enum(Object.keys(texts) as Value[], t('onboarding.data.chooseError'));
+  const { nationalId, birthDate } = createIdentitySchema(t).shape;
   const text = z.string().transform(cleanPastedText);
   return z.object({
     fullName: text.pipe(z.string().regex(/\p{L}/u, t('onboarding.data.fullNameError'))),
-    nationalId: createDigitsField(t, 16),
-    birthDate: createDateField(t),
+    nationalId,
+    birthDate,
     address: text.pipe(z.string().min(10, t('onboarding.data.addressError'))),
     occupation: createChoiceField(onboarding.occupations),
     incomeBand: createChoiceField(onboarding.incomeBands),
@@ -54,6 +55,7 @@ interface PersonalDataStepProps {
 
 export function PersonalDataStep({ header, application, onSaved }: PersonalDataStepProps) {
   const { t } = useTranslation();
+  const fieldProps = getIdentityFieldProps(t);
   const savedData = application.personalData;
   const { control, handleSubmit, setError } = useForm<z.input<Schema>, unknown, z.output<Schema>>({
     defaultValues: {
@@ -98,14 +100,8 @@ export function PersonalDataStep({ header, application, onSaved }: PersonalDataS
         autoComplete="name"
         autoCapitalize="words"
       />
-      <FormTextField
-        control={control}
-        name="nationalId"
-        label={t('onboarding.data.nationalId')}
-        placeholder={t('onboarding.data.nationalIdPlaceholder')}
-        inputMode="numeric"
-      />
-      <FormDateField control={control} name="birthDate" label={t('onboarding.data.birthDate')} />
+      <FormTextField control={control} {...fieldProps.nationalId} />
+      <FormDateField control={control} {...fieldProps.birthDate} />
       <FormTextField
         control={control}
         name="address"
