@@ -37,7 +37,10 @@ function listPackages(): typeof FONTS {
     readFileSync('package-lock.json', 'utf8')
   );
   const packages = Object.entries(lockFile.packages)
-    .filter(([directory, { dev, optional, devOptional }]) => directory && !(dev || optional || devOptional))
+    .filter(
+      ([directory, { dev, optional, devOptional }]) =>
+        directory && !(dev || optional || devOptional)
+    )
     .flatMap(([directory, { license = '' }]) => {
       const name = directory.replace(/.*node_modules\//, '');
       const fileName = readdirSync(directory).find((entry) => /^licen[cs]e/i.test(entry));
@@ -53,7 +56,13 @@ const notices = [...FONTS, ...listPackages()].map(({ path, ...notice }) => ({
   text: readParagraphs(path),
 }));
 const texts = [...new Set(notices.map(({ text }) => text))];
-const components = notices.map(({ text, ...notice }) => ({ ...notice, textIndex: texts.indexOf(text) }));
+const components = notices.map(({ text, ...notice }) => ({
+  ...notice,
+  textIndex: texts.indexOf(text),
+}));
 
 mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-writeFileSync(join(OUTPUT_DIRECTORY, 'licences.json'), `${JSON.stringify({ components, texts })}\n`);
+writeFileSync(
+  join(OUTPUT_DIRECTORY, 'licences.json'),
+  `${JSON.stringify({ components, texts })}\n`
+);

@@ -1,7 +1,7 @@
 import type { Bank } from './Bank';
 import type { Phone } from './Phone';
 
-export const SAMPLE_STUDENT = 'Three bills, oldest first';
+const SAMPLE_STUDENT = 'Three bills, oldest first';
 
 /** From the education search, pastes a sample virtual account and opens its inquiry. */
 export async function pasteVirtualAccount(

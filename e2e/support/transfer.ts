@@ -2,7 +2,7 @@ import type { Bank, TestCustomer } from './Bank';
 import type { Phone } from './Phone';
 
 /** The simulator names this account's holder Budi Santoso. */
-export const OTHER_BANK_ACCOUNT = { bankCode: '014', accountNumber: '5270318840' };
+const OTHER_BANK_ACCOUNT = { bankCode: '014', accountNumber: '5270318840' };
 
 export async function saveBeneficiary(bank: Bank, customer: TestCustomer): Promise<void> {
   await bank.callApi('/beneficiaries', OTHER_BANK_ACCOUNT, customer);

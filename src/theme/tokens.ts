@@ -59,6 +59,13 @@ export function applyOpacity(color: string, opacity: number): string {
   return color + alpha.padStart(2, '0');
 }
 
+/** The border and fill of a chip or tile that can be selected. */
+export function getChoiceStyle(colors: Colors, isSelected: boolean) {
+  return isSelected
+    ? { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, 0.12) }
+    : { borderColor: colors.border, backgroundColor: colors.surface };
+}
+
 // Each weight is its own family, named as its file and its PostScript name, for both platforms.
 export const fonts = {
   regular: 'PlusJakartaSans-Regular',

@@ -7,7 +7,12 @@ import { z } from 'zod';
 import type { RootScreenProps } from '../../navigation/types';
 import { api, hasErrorCode, invalidatePath } from '../../services/api';
 import { formatPhoneNumber } from '../../utils/formatNumbers';
-import { createIdentitySchema, getIdentityFieldProps, VerificationSteps, type Verification } from '../auth';
+import {
+  createIdentitySchema,
+  getIdentityFieldProps,
+  VerificationSteps,
+  type Verification,
+} from '../auth';
 import {
   Button,
   ErrorNotice,
@@ -91,14 +96,16 @@ export function ChangeContactScreen({ navigation, route }: RootScreenProps<'Chan
       <FormTextField
         control={control}
         {...getIdentityFieldProps(t)[contact]}
- name="value"
+        name="value"
         onSubmitEditing={() => handleContinue()}
       />
       <ErrorNotice error={complete.error ?? (isPinError(start.error) ? null : start.error)} />
       <SecurityCapNotice />
       {valueAwaitingPin && (
         <PinSheet
-          subtitle={t('access.contact.pinText', { contact: CONTACT_FORMATTERS[contact](valueAwaitingPin) })}
+          subtitle={t('access.contact.pinText', {
+            contact: CONTACT_FORMATTERS[contact](valueAwaitingPin),
+          })}
           error={start.error}
           isBusy={start.isPending}
           onComplete={start.mutate}

@@ -5,7 +5,13 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { useSession } from '../../services/session';
-import { createIdentitySchema, getIdentityFieldProps, LostContactLink, useDeviceIdentity, type Verification } from '../auth';
+import {
+  createIdentitySchema,
+  getIdentityFieldProps,
+  LostContactLink,
+  useDeviceIdentity,
+  type Verification,
+} from '../auth';
 import { Button, ErrorNotice, FormTextField, Introduction, Screen } from '../common';
 import { PIN_RESET_STEP_COUNT, PinResetSteps } from './components/PinResetSteps';
 import { SecurityCapNotice } from './components/SecurityCapNotice';
@@ -49,7 +55,11 @@ export function ForgotPinScreen() {
     >
       <Introduction title={t('access.reset.heading')} text={t('access.reset.text')} />
       {!isSignedIn && (
-        <FormTextField control={control} {...fieldProps.phone} onSubmitEditing={() => handleSend()} />
+        <FormTextField
+          control={control}
+          {...fieldProps.phone}
+          onSubmitEditing={() => handleSend()}
+        />
       )}
       <SecurityCapNotice />
       <ErrorNotice error={start.error} />

@@ -38,15 +38,28 @@ export function RecoveryScreen() {
         heading={t('access.recovery.heading')}
         text={t('access.recovery.text')}
         notice={t('access.recovery.needs')}
-        onStart={(verification) => saveDraft({ verification, progress: null, startedAt: getCurrentTime() })}
+        onStart={(verification) =>
+          saveDraft({ verification, progress: null, startedAt: getCurrentTime() })
+        }
       >
-        {draft && <RecoverySteps draft={draft} onChange={saveDraft} onBack={handleBack} onSent={handleSent} />}
+        {draft && (
+          <RecoverySteps
+            draft={draft}
+            onChange={saveDraft}
+            onBack={handleBack}
+            onSent={handleSent}
+          />
+        )}
       </ContactsStep>
       {isConfirmingRestart && (
         <ConfirmSheet
           title={t('access.recovery.restart.title')}
           text={t('access.recovery.restart.text')}
-          action={{ variant: 'destructive', label: t('access.recovery.restart.action'), onPress: restartRecovery }}
+          action={{
+            variant: 'destructive',
+            label: t('access.recovery.restart.action'),
+            onPress: restartRecovery,
+          }}
           onClose={() => setIsConfirmingRestart(false)}
         />
       )}

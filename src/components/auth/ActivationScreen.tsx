@@ -17,7 +17,9 @@ export function ActivationScreen() {
   const [verification, setVerification] = useState<Verification | null>(null);
   const { control, handleSubmit } = useForm({
     defaultValues: { accountNumber: '', cardLastDigits: '', birthDate: '' },
-    resolver: zodResolver(createIdentitySchema(t).pick({ accountNumber: true, cardLastDigits: true, birthDate: true })),
+    resolver: zodResolver(
+      createIdentitySchema(t).pick({ accountNumber: true, cardLastDigits: true, birthDate: true })
+    ),
   });
   const start = useMutation({
     mutationFn: (body: Schemas['ActivationRequest']) => api.post('/activations', { body }),
@@ -52,7 +54,11 @@ export function ActivationScreen() {
       <Introduction title={t('auth.activation.heading')} text={t('auth.activation.text')} />
       <FormTextField control={control} {...fieldProps.accountNumber} />
       <FormTextField control={control} {...fieldProps.cardLastDigits} />
-      <FormDateField control={control} {...fieldProps.birthDate} onSubmitEditing={() => handleContinue()} />
+      <FormDateField
+        control={control}
+        {...fieldProps.birthDate}
+        onSubmitEditing={() => handleContinue()}
+      />
       <ErrorNotice error={start.error} />
     </Screen>
   );

@@ -51,7 +51,12 @@ export function SignInScreen() {
       }
     >
       <Introduction title={t('auth.signIn.heading')} text={t('auth.signIn.text')} />
-      <FormTextField control={control} {...fieldProps.phone} autoFocus onSubmitEditing={() => handleSend()} />
+      <FormTextField
+        control={control}
+        {...fieldProps.phone}
+        autoFocus
+        onSubmitEditing={() => handleSend()}
+      />
       <ErrorNotice error={start.error} />
       <LostContactLink />
     </Screen>

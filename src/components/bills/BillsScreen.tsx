@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
@@ -14,7 +13,7 @@ import {
   ShortcutTiles,
   SkeletonRows,
   Text,
-  useRefreshControl,
+  VirtualList,
 } from '../common';
 import { SavedNumberRow } from './components/SavedNumberRow';
 import { useSavedNumbers } from './hooks/useSavedNumbers';
@@ -66,10 +65,9 @@ function ListHeader() {
 export function BillsScreen() {
   const { t } = useTranslation();
   const savedQuery = useSavedNumbers();
-  const refreshControl = useRefreshControl(savedQuery.refetch);
   return (
     <Screen title={t('bills.hubTitle')} layout="fill">
-      <FlashList
+      <VirtualList
         data={savedQuery.data?.items}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <SavedNumberRow savedNumber={item} />}
@@ -79,15 +77,12 @@ export function BillsScreen() {
             {() => <Text color="textMuted">{t('bills.saved.emptyHint')}</Text>}
           </QueryView>
         }
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
+        onRefresh={savedQuery.refetch}
       />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { paddingVertical: spacing.xs },
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter },
+  header: { paddingBottom: spacing.xs },
 });

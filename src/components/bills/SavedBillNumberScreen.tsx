@@ -14,7 +14,7 @@ import {
   ErrorNotice,
   FormTextField,
   ListRow,
-  QueryView,
+  QueryScreen,
   Screen,
   SwitchRow,
 } from '../common';
@@ -31,22 +31,22 @@ export function SavedBillNumberScreen({ route }: RootScreenProps<'SavedBillNumbe
   const { billerId, customerNumber, suggestedNickname = '' } = route.params;
   const billerQuery = useBiller(billerId);
   const savedQuery = useSavedNumbers();
-  if (billerQuery.data && savedQuery.data) {
-    return (
-      <SavedNumberForm
-        biller={billerQuery.data}
-        customerNumber={customerNumber}
-        savedNumber={findSavedNumber(savedQuery.data.items, route.params)}
-        suggestedNickname={suggestedNickname.slice(0, MAX_NICKNAME_LENGTH)}
-      />
-    );
-  }
+  const title = t('bills.saved.newTitle');
   return (
-    <Screen title={t('bills.saved.newTitle')}>
-      <QueryView<unknown> query={billerQuery.data ? savedQuery : billerQuery}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryScreen title={title} query={billerQuery}>
+      {(biller) => (
+        <QueryScreen title={title} query={savedQuery}>
+          {({ items }) => (
+            <SavedNumberForm
+              biller={biller}
+              customerNumber={customerNumber}
+              savedNumber={findSavedNumber(items, route.params)}
+              suggestedNickname={suggestedNickname.slice(0, MAX_NICKNAME_LENGTH)}
+            />
+          )}
+        </QueryScreen>
+      )}
+    </QueryScreen>
   );
 }
 

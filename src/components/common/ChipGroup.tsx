@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { applyOpacity, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
+import { getChoiceStyle, MIN_TOUCH_SIZE, radii, spacing, useTheme } from '../../theme';
 import { Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -17,11 +17,6 @@ export function ChipGroup<Value extends string | number>({
   onChange,
 }: ChoiceProps<Value>) {
   const { colors } = useTheme();
-  const selectedStyle = {
-    borderColor: colors.accent,
-    backgroundColor: applyOpacity(colors.accent, 0.12),
-  };
-  const idleStyle = { borderColor: colors.border, backgroundColor: colors.surface };
   return (
     <Row gap="sm" role="radiogroup" style={styles.group}>
       {options.map((option) => (
@@ -30,7 +25,7 @@ export function ChipGroup<Value extends string | number>({
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.chip, option.value === value ? selectedStyle : idleStyle]}
+          style={[styles.chip, getChoiceStyle(colors, option.value === value)]}
         >
           <Text variant="label" color={option.value === value ? 'accent' : 'textSecondary'}>
             {option.label}

@@ -1,11 +1,9 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
-import { StyleSheet } from 'react-native';
-import { spacing } from '../../theme';
 import { QueryView } from './QueryView';
 import { SkeletonRows } from './Skeleton';
 import { ErrorState, StateMessage, type StateMessageProps } from './StateMessage';
-import { useRefreshControl } from './useRefreshControl';
+import { VirtualList } from './VirtualList';
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -24,14 +22,13 @@ export function PagedList<Item extends { id: string }>({
   onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Item>) {
-  const refreshControl = useRefreshControl(onRefresh);
   const footer = query.isFetchNextPageError ? (
     <ErrorState error={query.error} onRetry={query.fetchNextPage} />
   ) : (
     query.isFetchingNextPage && <SkeletonRows rowCount={2} />
   );
   return (
-    <FlashList
+    <VirtualList
       data={query.data}
       keyExtractor={(item) => item.id}
       onEndReached={() => query.hasNextPage && !query.isFetchingNextPage && query.fetchNextPage()}
@@ -41,15 +38,8 @@ export function PagedList<Item extends { id: string }>({
         </QueryView>
       }
       ListFooterComponent={footer || null}
-      refreshControl={refreshControl}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      onRefresh={onRefresh}
       {...listProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
-});

@@ -7,7 +7,7 @@ import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
 
-export interface ScreenProps extends Partial<ScreenHeaderProps> {
+interface ScreenProps extends Partial<ScreenHeaderProps> {
   /** `scroll` adds gutters and gaps; `fill` leaves both, and scrolling, to a list or a camera. */
   layout?: 'scroll' | 'fill';
   /** The primary button, kept above the keyboard. */

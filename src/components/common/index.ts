@@ -44,3 +44,4 @@ export * from './TextField';
 export * from './Toast';
 export * from './Touchable';
 export * from './useRefreshControl';
+export * from './VirtualList';

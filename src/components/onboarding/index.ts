@@ -6,12 +6,7 @@ export { EvidenceSteps } from './components/EvidenceSteps';
 export { PhotoCapture } from './components/PhotoCapture';
 export { ResultHeading } from './components/ResultHeading';
 export { UploadStatus } from './components/UploadStatus';
-export {
-  useDocumentUpload,
-  type DocumentUpload,
-  type UploadedDocument,
-  type UploadRequest,
-} from './hooks/useDocumentUpload';
+export { useDocumentUpload, type UploadRequest } from './hooks/useDocumentUpload';
 export { translateContract } from './utils/translateContract';
 
 export const onboardingFeature: AppFeature = {

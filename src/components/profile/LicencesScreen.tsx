@@ -1,10 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { spacing } from '../../theme';
-import { Card, Column, ListRow, Screen, SectionHeader, Sheet, Text } from '../common';
+import { Card, Column, ListRow, Screen, SectionHeader, Sheet, Text, VirtualList } from '../common';
 import licences from './generated/licences.json';
 
 const CREDITS = ['fonts', 'icons', 'regions'] as const;
@@ -44,14 +41,17 @@ export function LicencesScreen() {
   const [openComponent, setOpenComponent] = useState<LicensedComponent>();
   return (
     <Screen title={t('profile.licences.title')} layout="fill">
-      <FlashList
+      <VirtualList
         data={licences.components}
         keyExtractor={({ name }) => name}
         renderItem={({ item }) => (
-          <ListRow title={item.name} subtitle={item.licence} onPress={() => setOpenComponent(item)} />
+          <ListRow
+            title={item.name}
+            subtitle={item.licence}
+            onPress={() => setOpenComponent(item)}
+          />
         )}
         ListHeaderComponent={Credits}
-        contentContainerStyle={styles.content}
       />
       {openComponent && (
         <Sheet title={openComponent.name} onClose={() => setOpenComponent(undefined)}>
@@ -61,7 +61,3 @@ export function LicencesScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.gutter },
-});

@@ -14,8 +14,14 @@ function PersonalData({ data }: { data: Schemas['PersonalDataResponse'] }) {
     { label: t('auth.fields.nationalId'), value: data.maskedNationalId },
     { label: t('auth.fields.birthDate'), value: data.birthDate && formatDate(data.birthDate) },
     { label: t('onboarding.data.address'), value: data.address },
-    { label: t('onboarding.data.occupation'), value: data.occupation && (occupations[data.occupation] ?? data.occupation) },
-    { label: t('onboarding.data.incomeBand'), value: data.incomeBand && t(`onboarding.incomeBands.${data.incomeBand}`) },
+    {
+      label: t('onboarding.data.occupation'),
+      value: data.occupation && (occupations[data.occupation] ?? data.occupation),
+    },
+    {
+      label: t('onboarding.data.incomeBand'),
+      value: data.incomeBand && t(`onboarding.incomeBands.${data.incomeBand}`),
+    },
   ].filter(({ value }) => value);
   return (
     <>

@@ -14,7 +14,7 @@ import {
   FormAmountField,
   ListRow,
   Notice,
-  QueryView,
+  QueryScreen,
   Screen,
   Text,
 } from '../common';
@@ -28,12 +28,10 @@ export function QrAmountScreen({ route }: RootScreenProps<'QrAmount'>) {
   const { t } = useTranslation();
   const { payload } = route.params;
   const query = useQrMerchant(payload);
-  return query.data ? (
-    <QrAmountForm payload={payload} merchant={query.data} />
-  ) : (
-    <Screen title={t('qr.title')}>
-      <QueryView query={query}>{() => null}</QueryView>
-    </Screen>
+  return (
+    <QueryScreen title={t('qr.title')} query={query}>
+      {(merchant) => <QrAmountForm payload={payload} merchant={merchant} />}
+    </QueryScreen>
   );
 }
 

@@ -17,9 +17,8 @@ import {
   ErrorNotice,
   FormAmountField,
   FormTextField,
-  QueryView,
+  QueryScreen,
   Screen,
-  SkeletonRows,
 } from '../common';
 import { PaymentSheet, PinLockNotice, usePaymentFlow } from '../payment';
 import { RecipientCard } from './components/RecipientCard';
@@ -34,17 +33,15 @@ export function TransferAmountScreen({ route }: RootScreenProps<'TransferAmount'
   const { t } = useTranslation();
   const { amount, note } = route.params;
   const query = useQuery(getRecipientQueryOptions(route.params));
-  return query.data ? (
-    <TransferForm
-      recipient={query.data}
-      defaultValues={{ amount: groupThousands(amount ?? ''), note: note ?? '' }}
-    />
-  ) : (
-    <Screen title={t('transfer.title')}>
-      <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+  return (
+    <QueryScreen title={t('transfer.title')} query={query}>
+      {(recipient) => (
+        <TransferForm
+          recipient={recipient}
+          defaultValues={{ amount: groupThousands(amount ?? ''), note: note ?? '' }}
+        />
+      )}
+    </QueryScreen>
   );
 }
 

@@ -2,8 +2,8 @@ export const access = {
   forgotPin: { en: 'Forgot PIN', id: 'Lupa PIN' },
   lostContact: { en: 'Lost your number or e-mail?', id: 'Nomor atau e-mail hilang?' },
   capNotice: {
-    en: 'For your safety, payments are then capped at {{amount, rupiah}} in total for {{hourCount}} hours. New financing, investment sales and card changes other than a freeze wait as long.',
-    id: 'Demi keamanan, setelah itu transaksi dibatasi total {{amount, rupiah}} selama {{hourCount}} jam. Pembiayaan baru, penjualan investasi, dan perubahan kartu selain pembekuan juga ditunda.',
+    en: 'For your safety, payments are capped at {{amount, rupiah}} in total for {{hourCount}} hours after the change. Until then you cannot take new financing, sell investments or change a card, other than to freeze it.',
+    id: 'Demi keamanan, total transaksi dibatasi {{amount, rupiah}} selama {{hourCount}} jam setelah perubahan. Selama itu, pembiayaan baru, penjualan investasi, dan perubahan kartu selain pembekuan belum bisa dilakukan.',
   },
   lock: {
     greeting: { en: "Assalamu'alaikum", id: "Assalamu'alaikum" },
@@ -23,9 +23,9 @@ export const access = {
     heading: { en: 'Set a new PIN', id: 'Atur ulang PIN' },
     text: {
       en: 'We send a code to your phone and another to your e-mail, then ask for your ID number.',
-      id: 'Kami kirim kode ke ponsel dan e-mail Anda, lalu menanyakan NIK Anda.',
+      id: 'Kami akan mengirim kode ke ponsel dan e-mail Anda. Siapkan juga NIK Anda.',
     },
-    identityHeading: { en: 'Confirm it is you', id: 'Pastikan ini Anda' },
+    identityHeading: { en: 'Confirm it is you', id: 'Verifikasi identitas Anda' },
     identityText: {
       en: 'Enter these as they are on your ID card.',
       id: 'Isi sesuai dengan yang tertera di KTP.',
@@ -38,7 +38,7 @@ export const access = {
     heading: { en: 'Where can we reach you now?', id: 'Kontak Anda saat ini' },
     text: {
       en: 'Enter a number and an e-mail that you can open. If you still have one of the old ones, enter it again.',
-      id: 'Masukkan nomor dan e-mail yang bisa Anda buka. Jika salah satu yang lama masih aktif, isi yang itu.',
+      id: 'Masukkan nomor dan e-mail yang bisa Anda akses. Kontak lama yang masih aktif boleh dipakai lagi.',
     },
     needs: {
       en: 'You will need your ID card (KTP). No branch visit is needed.',
@@ -49,7 +49,7 @@ export const access = {
       en: 'The one on your account, even if it is lost',
       id: 'Yang tercatat di rekening, meski sudah hilang',
     },
-    cardTitle: { en: 'Opened at a branch?', id: 'Buka rekening di cabang?' },
+    cardTitle: { en: 'Opened at a branch?', id: 'Rekening dibuka di cabang?' },
     cardText: {
       en: 'Then we also need these. Leave them empty if you opened your account in the app.',
       id: 'Jika ya, isi juga data berikut. Kosongkan jika rekening dibuka lewat aplikasi.',
@@ -69,8 +69,8 @@ export const access = {
     },
     sentTitle: { en: 'Request sent', id: 'Permintaan terkirim' },
     sentText: {
-      en: 'Our staff will compare your photos with your account, and send the result to the number and e-mail you just verified. Then you can sign in with them.',
-      id: 'Petugas kami akan mencocokkan foto dengan data rekening, lalu mengirim hasilnya ke nomor dan e-mail yang baru Anda verifikasi. Setelah itu Anda bisa masuk dengannya.',
+      en: 'Our staff will compare your photos with your account, and send the result to the number and e-mail you just verified. Once it is approved, you sign in with them.',
+      id: 'Petugas kami akan mencocokkan foto dengan data rekening, lalu mengirim hasilnya ke nomor dan e-mail yang baru Anda verifikasi. Jika disetujui, Anda bisa masuk dengan kontak tersebut.',
     },
   },
   changePin: {
@@ -91,8 +91,8 @@ export const access = {
       done: { en: 'Your e-mail was changed', id: 'E-mail Anda telah diubah' },
     },
     text: {
-      en: 'After your PIN, we send a code to it.',
-      id: 'Setelah PIN, kami kirim kode ke sana.',
+      en: 'You enter your PIN, then we send a code to the new contact.',
+      id: 'Setelah Anda memasukkan PIN, kami akan mengirim kode ke kontak baru ini.',
     },
     pinText: { en: 'To change to {{contact}}', id: 'Untuk mengganti ke {{contact}}' },
   },

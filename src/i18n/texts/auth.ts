@@ -32,11 +32,11 @@ export const auth = {
   sessionEnded: {
     other_device: {
       en: 'You were signed out because your account was opened on another phone.',
-      id: 'Anda keluar karena akun Anda dibuka di ponsel lain.',
+      id: 'Sesi berakhir karena akun Anda dibuka di ponsel lain.',
     },
     credentials_changed: {
       en: 'You were signed out because your PIN or contact details changed.',
-      id: 'Anda keluar karena PIN atau kontak Anda berubah.',
+      id: 'Sesi berakhir karena PIN atau kontak Anda berubah.',
     },
     expired: {
       en: 'Your session has ended. Sign in again.',
@@ -48,7 +48,7 @@ export const auth = {
     heading: { en: 'Your account details', id: 'Data rekening Anda' },
     text: {
       en: 'We match these with your account, then send a code to your registered phone.',
-      id: 'Kami cocokkan dengan rekening Anda, lalu kirim kode ke nomor ponsel yang terdaftar.',
+      id: 'Jika data ini cocok, kami akan mengirim kode ke nomor ponsel yang terdaftar.',
     },
   },
   signIn: {
@@ -56,7 +56,7 @@ export const auth = {
     heading: { en: 'Welcome back', id: 'Selamat datang kembali' },
     text: {
       en: 'Enter the mobile number of your account, and we will send a code.',
-      id: 'Masukkan nomor ponsel akun Anda, lalu kami kirimkan kode.',
+      id: 'Masukkan nomor ponsel yang terdaftar. Kami akan mengirim kode verifikasi.',
     },
     pinText: { en: 'The last step to sign in.', id: 'Langkah terakhir untuk masuk.' },
     notActivatedTitle: {

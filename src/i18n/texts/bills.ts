@@ -64,8 +64,8 @@ export const bills = {
     noFee: { en: 'No admin fee', id: 'Tanpa biaya admin' },
   },
   inquiry: {
-    oneOpenBill: { en: '1 open bill', id: '1 tagihan terbuka' },
-    openBills: { en: '{{billCount}} open bills', id: '{{billCount}} tagihan terbuka' },
+    oneOpenBill: { en: '1 open bill', id: '1 tagihan aktif' },
+    openBills: { en: '{{billCount}} open bills', id: '{{billCount}} tagihan aktif' },
     selectAll: { en: 'Select all', id: 'Pilih semua' },
     clearSelection: { en: 'Clear selection', id: 'Batal pilih' },
     due: { en: 'Due {{dueDate, date}}', id: 'Jatuh tempo {{dueDate, date}}' },
@@ -117,7 +117,7 @@ export const bills = {
     },
     rechecked: {
       en: 'We checked with the biller again at {{checkedAt, time}} WIB. These are the latest details.',
-      id: 'Kami periksa ulang ke penyedia pukul {{checkedAt, time}} WIB. Ini rincian terbarunya.',
+      id: 'Sudah kami periksa ulang ke penyedia pada pukul {{checkedAt, time}} WIB. Ini rincian terbarunya.',
     },
     changeNumber: { en: 'Change number', id: 'Ubah nomor' },
   },
@@ -138,7 +138,7 @@ export const bills = {
     students: { en: 'Saved students', id: 'Siswa tersimpan' },
     emptyHint: {
       en: 'Save a number when you check it, and it appears here.',
-      id: 'Simpan nomor saat mengeceknya, dan nomor itu muncul di sini.',
+      id: 'Nomor yang Anda simpan saat cek tagihan akan tampil di sini.',
     },
     newTitle: { en: 'Save number', id: 'Simpan nomor' },
     editTitle: { en: 'Saved number', id: 'Nomor tersimpan' },
@@ -205,7 +205,7 @@ export const bills = {
     },
     BILL_NOTHING_DUE: {
       en: 'No bill has been issued for this number. Save it, and we will remind you before the next one is due.',
-      id: 'Belum ada tagihan yang terbit untuk nomor ini. Simpan nomornya, dan kami ingatkan sebelum jatuh tempo berikutnya.',
+      id: 'Belum ada tagihan yang terbit untuk nomor ini. Simpan nomornya agar kami bisa mengingatkan Anda sebelum jatuh tempo berikutnya.',
     },
     BILL_ALREADY_PAID: {
       en: 'Every bill for this number has been paid, here or elsewhere.',
@@ -217,7 +217,7 @@ export const bills = {
     },
     BILLER_UNAVAILABLE: {
       en: "The biller's system is not answering properly. No money has left your account. Try again in a few minutes.",
-      id: 'Sistem penyedia sedang gangguan. Saldo Anda tidak terpotong. Coba lagi beberapa menit lagi.',
+      id: 'Sistem penyedia sedang gangguan. Saldo Anda tidak terpotong. Coba beberapa menit lagi.',
     },
     WALLET_FULL: {
       en: 'It cannot take more money now. Its owner can spend some of the balance or verify the wallet.',
@@ -233,7 +233,7 @@ export const bills = {
     },
     BILL_PAYMENT_PENDING: {
       en: 'A payment for this bill is still being processed, so we have not charged you.',
-      id: 'Pembayaran tagihan ini masih diproses, jadi saldo Anda tidak kami potong.',
+      id: 'Pembayaran tagihan ini masih diproses, sehingga saldo Anda tidak dipotong lagi.',
     },
     OLDER_BILL_UNPAID: {
       en: 'Pay each older bill in full before a newer one.',

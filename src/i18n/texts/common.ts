@@ -98,7 +98,10 @@ export const common = {
   },
   validation: {
     required: { en: 'Fill this in.', id: 'Wajib diisi.' },
-    amount: { en: 'Enter an amount in whole rupiah.', id: 'Masukkan nominal dalam rupiah utuh.' },
+    amount: {
+      en: 'Enter an amount in whole rupiah.',
+      id: 'Masukkan nominal rupiah tanpa desimal.',
+    },
     minimum: { en: 'The minimum is {{minimum}}.', id: 'Minimal {{minimum}}.' },
     maximum: { en: 'The maximum is {{maximum}}.', id: 'Maksimal {{maximum}}.' },
     grams: {
@@ -156,7 +159,7 @@ export const common = {
     },
     PIN_LOCKED: {
       en: 'Three wrong PINs. Payments are locked for {{lockedUntil, minutesUntil}} min.',
-      id: 'PIN salah tiga kali. Transaksi terkunci {{lockedUntil, minutesUntil}} menit lagi.',
+      id: 'PIN salah tiga kali. Anda bisa bertransaksi lagi dalam {{lockedUntil, minutesUntil}} menit.',
     },
     PIN_TOO_SIMPLE: {
       en: 'Too easy to guess. Avoid repeats, runs and your birth date.',

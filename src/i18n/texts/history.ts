@@ -30,7 +30,7 @@ export const history = {
     title: { en: 'No matching transactions', id: 'Tidak ada transaksi yang cocok' },
     text: {
       en: 'Try other words, or widen the filters.',
-      id: 'Coba kata lain, atau longgarkan filternya.',
+      id: 'Coba kata lain atau ubah filternya.',
     },
   },
   payAgain: { en: 'Pay again', id: 'Bayar lagi' },

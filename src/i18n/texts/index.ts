@@ -13,7 +13,6 @@ import { notifications } from './notifications';
 import { onboarding } from './onboarding';
 import { payment } from './payment';
 import { profile } from './profile';
-import { promotions } from './promotions';
 import { qr } from './qr';
 import { support } from './support';
 import { transfer } from './transfer';
@@ -36,7 +35,6 @@ export const texts = {
   onboarding,
   payment,
   profile,
-  promotions,
   qr,
   support,
   transfer,

@@ -18,7 +18,7 @@ export const notifications = {
     title: { en: 'Notification settings', id: 'Pengaturan notifikasi' },
     text: {
       en: 'What you turn off stays in your inbox, without a banner or an unread mark.',
-      id: 'Yang Anda matikan tetap tersimpan di kotak masuk, tanpa pemberitahuan atau tanda belum dibaca.',
+      id: 'Notifikasi yang dimatikan tetap tersimpan di kotak masuk, tanpa pemberitahuan atau tanda belum dibaca.',
     },
     mandatory: {
       en: "Security notices and urgent deadlines, such as a pawn's due date, always reach you, also by SMS and e-mail.",

@@ -59,18 +59,18 @@ export const onboarding = {
     heading: { en: "Let's start with your contacts", id: 'Mulai dari kontak Anda' },
     text: {
       en: 'We send a code to each. Have your ID card (KTP) at hand for the next step.',
-      id: 'Kami kirim kode ke keduanya. Siapkan KTP Anda untuk langkah berikutnya.',
+      id: 'Kami akan mengirim kode ke keduanya. Siapkan KTP Anda untuk langkah berikutnya.',
     },
     resume: {
       en: 'Started before? Enter the same number to pick up where you left off.',
-      id: 'Sudah pernah mulai? Masukkan nomor yang sama untuk melanjutkan.',
+      id: 'Pernah mendaftar? Masukkan nomor yang sama untuk melanjutkan.',
     },
   },
   idCard: {
     heading: { en: 'Photograph your ID card', id: 'Foto KTP Anda' },
     text: {
       en: 'Lay your original KTP flat and fit it inside the frame.',
-      id: 'Letakkan KTP asli di bidang datar dan paskan di dalam bingkai.',
+      id: 'Letakkan KTP asli di bidang datar dan posisikan di dalam bingkai.',
     },
     light: { en: 'Use even light, without glare', id: 'Gunakan cahaya merata, tanpa pantulan' },
     corners: { en: 'Keep all four corners in view', id: 'Keempat sudut kartu harus terlihat' },
@@ -87,7 +87,7 @@ export const onboarding = {
   },
   poses: {
     look_ahead: { en: 'Look straight at the camera', id: 'Lihat lurus ke kamera' },
-    smile: { en: 'Give a big smile', id: 'Senyum yang lebar' },
+    smile: { en: 'Give a big smile', id: 'Tersenyumlah lebar' },
     open_mouth: { en: 'Open your mouth', id: 'Buka mulut Anda' },
     turn_head: { en: 'Turn your head to one side', id: 'Tolehkan kepala ke samping' },
     look_up: { en: 'Lift your chin and look up', id: 'Angkat dagu, lihat ke atas' },

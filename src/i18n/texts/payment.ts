@@ -23,7 +23,7 @@ export const payment = {
     },
     changed: {
       en: 'We checked again, and the details have changed. Review them before you continue.',
-      id: 'Sudah kami periksa ulang, dan rinciannya berubah. Periksa sebelum melanjutkan.',
+      id: 'Rinciannya berubah setelah kami periksa ulang. Cek kembali sebelum melanjutkan.',
     },
   },
   account: {
@@ -67,7 +67,7 @@ export const payment = {
       en: 'This payment never reached the bank. No money has left your account.',
       id: 'Transaksi ini tidak sampai ke bank. Saldo Anda tidak terpotong.',
     },
-    notPaidTitle: { en: 'Not paid', id: 'Tidak terbayar' },
+    notPaidTitle: { en: 'Not paid', id: 'Belum dibayar' },
   },
   receipt: {
     title: { en: 'Receipt', id: 'Bukti transaksi' },

@@ -24,25 +24,25 @@ export const profile = {
     single: { en: 'One phone at a time', id: 'Hanya satu ponsel' },
     singleText: {
       en: 'Signing in on another phone signs this one out, and we tell you by SMS and e-mail.',
-      id: 'Jika masuk dari ponsel lain, ponsel ini otomatis keluar dan kami kabari lewat SMS dan e-mail.',
+      id: 'Jika masuk dari ponsel lain, sesi di ponsel ini berakhir dan Anda kami kabari lewat SMS dan e-mail.',
     },
     lock: { en: 'Locks by itself', id: 'Terkunci otomatis' },
     lockText: {
       en: "At launch and after 5 minutes away. Open it with your phone's lock or your PIN.",
-      id: 'Saat dibuka dan setelah 5 menit ditinggal. Buka dengan kunci ponsel atau PIN Anda.',
+      id: 'Saat aplikasi dimulai dan setelah ditinggalkan 5 menit. Buka dengan kunci ponsel atau PIN Anda.',
     },
   },
   licences: {
-    title: { en: 'Licences and credits', id: 'Lisensi dan kredit' },
+    title: { en: 'Licences and credits', id: 'Lisensi dan atribusi' },
     worship: { en: "Qur'an and prayer times", id: "Al-Qur'an dan jadwal salat" },
     worshipText: {
       en: 'Sources of the text, translations and calculation',
       id: 'Sumber teks, terjemahan, dan perhitungan',
     },
-    fonts: { en: 'Fonts', id: 'Huruf' },
+    fonts: { en: 'Fonts', id: 'Font' },
     fontsText: {
       en: 'Plus Jakarta Sans by Tokotype, and an Arabic font derived from Scheherazade New by SIL Global. SIL Open Font License 1.1.',
-      id: 'Plus Jakarta Sans karya Tokotype, dan huruf Arab turunan Scheherazade New karya SIL Global. SIL Open Font License 1.1.',
+      id: 'Plus Jakarta Sans karya Tokotype, dan font Arab turunan Scheherazade New karya SIL Global. SIL Open Font License 1.1.',
     },
     icons: { en: 'Icons', id: 'Ikon' },
     iconsText: {

@@ -35,7 +35,7 @@ export const support = {
     title: { en: 'No reports', id: 'Belum ada laporan' },
     text: {
       en: 'If a transaction looks wrong, open its receipt and choose Report a problem.',
-      id: 'Jika ada transaksi yang janggal, buka buktinya lalu pilih Laporkan masalah.',
+      id: 'Jika ada transaksi yang janggal, buka bukti transaksinya, lalu pilih Laporkan masalah.',
     },
     action: { en: 'Open history', id: 'Buka riwayat' },
   },

@@ -10,7 +10,7 @@ export const transfer = {
     title: { en: 'No recipients yet', id: 'Belum ada penerima' },
     text: {
       en: 'People you pay or save appear here, one tap away.',
-      id: 'Penerima yang Anda transfer atau simpan akan muncul di sini.',
+      id: 'Penerima transfer terakhir dan yang Anda simpan akan tampil di sini.',
     },
   },
   noMatch: {
@@ -41,7 +41,7 @@ export const transfer = {
   send: { en: 'Transfer {{total, rupiah}}', id: 'Transfer {{total, rupiah}}' },
   labels: {
     internal: { en: 'Wafira transfer', id: 'Transfer sesama Wafira' },
-    own: { en: 'Between my accounts', id: 'Antar rekening saya' },
+    own: { en: 'Between my accounts', id: 'Antarrekening saya' },
     interbank: { en: 'Bank transfer', id: 'Transfer antarbank' },
     incoming: { en: 'Incoming transfer', id: 'Transfer masuk' },
   },
@@ -66,7 +66,7 @@ export const transfer = {
       title: { en: 'No saved beneficiaries', id: 'Belum ada penerima tersimpan' },
       text: {
         en: 'Save the people you pay often, and never type their numbers again.',
-        id: 'Simpan penerima langganan agar tidak perlu mengetik nomornya lagi.',
+        id: 'Simpan tujuan transfer rutin agar tidak perlu mengetik nomornya lagi.',
       },
     },
   },
@@ -96,7 +96,7 @@ export const transfer = {
     arrives: { en: 'We tell you when it arrives', id: 'Kami kabari saat dana masuk' },
     arrivesHint: {
       en: 'Receiving is free. The sending bank may charge a fee.',
-      id: 'Menerima dana gratis. Bank pengirim mungkin mengenakan biaya.',
+      id: 'Dana masuk tidak dikenai biaya. Bank pengirim mungkin mengenakan biaya.',
     },
   },
   errors: {
@@ -118,7 +118,7 @@ export const transfer = {
     },
     TOO_MANY_BENEFICIARIES: {
       en: 'You can save up to {{maxCount}} beneficiaries. Remove one first.',
-      id: 'Maksimal {{maxCount}} penerima tersimpan. Hapus salah satu dahulu.',
+      id: 'Maksimal {{maxCount}} penerima tersimpan. Hapus salah satu dulu.',
     },
     DAILY_LIMIT_EXCEEDED: {
       en: 'This is over your daily limit. You can still transfer {{remainingAmount, rupiah}} until midnight WIB.',

@@ -53,7 +53,11 @@ export function PinResetIdentityStep({
         text={t('access.reset.identityText')}
       />
       <FormTextField control={control} {...fieldProps.nationalId} />
-      <FormDateField control={control} {...fieldProps.birthDate} onSubmitEditing={() => handleContinue()} />
+      <FormDateField
+        control={control}
+        {...fieldProps.birthDate}
+        onSubmitEditing={() => handleContinue()}
+      />
       <ErrorNotice error={check.error} />
     </Screen>
   );

@@ -20,7 +20,8 @@ import {
 } from '../../common';
 
 function createSchema(t: TFunction) {
-  const { phone, nationalId, birthDate, accountNumber, cardLastDigits } = createIdentitySchema(t).shape;
+  const { phone, nationalId, birthDate, accountNumber, cardLastDigits } =
+    createIdentitySchema(t).shape;
   const optionalText = z.string().transform((text) => text.trim() || null);
   return z.object({
     registeredPhone: phone,

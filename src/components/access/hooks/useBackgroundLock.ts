@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { getCurrentTime } from '../../../services/clock';
 import { lockApp } from '../../../services/session';
 
-export const LOCK_TIMEOUT_MILLISECONDS = 5 * 60_000;
+const LOCK_TIMEOUT_MILLISECONDS = 5 * 60_000;
 
 /** Locks the app on its return from 5 minutes in the background. Returns whether it is there now. */
 export function useBackgroundLock(): boolean {

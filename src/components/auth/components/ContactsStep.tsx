@@ -66,7 +66,11 @@ export function ContactsStep({
       >
         <Introduction title={heading} text={text} />
         <FormTextField control={control} {...fieldProps.phone} />
-        <FormTextField control={control} {...fieldProps.email} onSubmitEditing={() => handleSend()} />
+        <FormTextField
+          control={control}
+          {...fieldProps.email}
+          onSubmitEditing={() => handleSend()}
+        />
         {start.error ? <ErrorNotice error={start.error} /> : <Notice text={notice} />}
       </Screen>
     )

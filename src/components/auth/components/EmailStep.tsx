@@ -26,7 +26,12 @@ export function EmailStep({ verification, onChange, header }: VerificationStepPr
       footer={<Button label={t('auth.sendCode')} isLoading={send.isPending} onPress={handleSend} />}
     >
       <Introduction title={t('auth.email.title')} text={t('auth.email.text')} />
-      <FormTextField control={control} {...fieldProps.email} autoFocus onSubmitEditing={() => handleSend()} />
+      <FormTextField
+        control={control}
+        {...fieldProps.email}
+        autoFocus
+        onSubmitEditing={() => handleSend()}
+      />
       <ErrorNotice error={send.error} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { applyOpacity, radii, spacing, useTheme } from '../../../theme';
+import { getChoiceStyle, radii, spacing, useTheme } from '../../../theme';
 import { formatRupiah } from '../../../utils/formatNumbers';
 import { Column, Row, SectionHeader, Text, Touchable } from '../../common';
 import { getItemTitle } from '../utils/describeItems';
@@ -18,11 +18,6 @@ export function ProductsForm({ order, inquiry }: OrderFormProps) {
   const prompt = t(
     category === 'data' ? 'bills.inquiry.choosePlan' : 'bills.inquiry.chooseProduct'
   );
-  const selectedStyle = {
-    borderColor: colors.accent,
-    backgroundColor: applyOpacity(colors.accent, 0.12),
-  };
-  const idleStyle = { borderColor: colors.surface, backgroundColor: colors.surface };
   return (
     <InquiryLayout
       order={order}
@@ -48,7 +43,7 @@ export function ProductsForm({ order, inquiry }: OrderFormProps) {
                 role="radio"
                 aria-checked={isSelected}
                 onPress={() => setSelectedId(product.id)}
-                style={[styles.tile, isSelected ? selectedStyle : idleStyle]}
+                style={[styles.tile, getChoiceStyle(colors, isSelected)]}
               >
                 <Text variant="caption" color="textSecondary">
                   {getItemTitle(product)}

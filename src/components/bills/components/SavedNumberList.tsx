@@ -18,7 +18,9 @@ export function SavedNumberList({ savedNumbers, title }: SavedNumberListProps) {
     <Column gap="md">
       <SectionHeader title={title ?? t('bills.saved.title')} />
       <Card isList>
-        {savedNumbers.map((savedNumber) => <SavedNumberRow key={savedNumber.id} savedNumber={savedNumber} />)}
+        {savedNumbers.map((savedNumber) => (
+          <SavedNumberRow key={savedNumber.id} savedNumber={savedNumber} />
+        ))}
       </Card>
     </Column>
   );

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { applyOpacity, radii, spacing, useTheme } from '../../../theme';
+import { getChoiceStyle, radii, spacing, useTheme } from '../../../theme';
 import { ChoiceSheet, Icon, Text, Touchable, type ChoiceProps } from '../../common';
 
 interface FilterChipProps<Value> extends ChoiceProps<Value> {
@@ -21,15 +21,12 @@ export function FilterChip<Value extends string>({
   const isActive = value !== 'all';
   const label = valueLabel ?? options.find((option) => option.value === value)?.label;
   const color = isActive ? 'accent' : 'textSecondary';
-  const chipStyle = isActive
-    ? { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, 0.12) }
-    : { borderColor: colors.border, backgroundColor: colors.surface };
   return (
     <>
       <Touchable
         aria-label={`${title}: ${label}`}
         onPress={() => setIsOpen(true)}
-        style={[styles.chip, chipStyle]}
+        style={[styles.chip, getChoiceStyle(colors, isActive)]}
       >
         <Text variant="label" color={color}>
           {isActive ? label : title}

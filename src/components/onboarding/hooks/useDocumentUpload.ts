@@ -8,7 +8,7 @@ import type { LocalFile } from '../../../services/device/files';
 // 10 MB takes minutes on a weak mobile connection.
 const UPLOAD_TIMEOUT_MILLISECONDS = 300_000;
 
-export type UploadedDocument = Schemas['DocumentResponse'];
+type UploadedDocument = Schemas['DocumentResponse'];
 export type DocumentUpload = ReturnType<typeof useFileUpload>;
 
 /** The options of an `api.post` call. Append the route's other fields to `body`. */

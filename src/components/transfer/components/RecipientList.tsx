@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,7 @@ import {
   SearchField,
   SectionHeader,
   StateMessage,
-  useRefreshControl,
+  VirtualList,
   type StateMessageProps,
 } from '../../common';
 import type { useBeneficiaries } from '../hooks/useRecipients';
@@ -38,7 +37,6 @@ export function RecipientList({
   empty,
 }: RecipientListProps) {
   const { t } = useTranslation();
-  const refreshControl = useRefreshControl(query.refetch);
   const rows = sections.flatMap(({ title, beneficiaries }) =>
     beneficiaries.map((beneficiary, index) => ({
       beneficiary,
@@ -56,7 +54,7 @@ export function RecipientList({
           />
         </View>
       )}
-      <FlashList
+      <VirtualList
         // Each search's results start at the top.
         key={search}
         data={rows}
@@ -83,10 +81,7 @@ export function RecipientList({
             }
           </QueryView>
         }
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
+        onRefresh={query.refetch}
       />
     </>
   );
@@ -95,9 +90,4 @@ export function RecipientList({
 const styles = StyleSheet.create({
   search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.md },
   heading: { paddingTop: spacing.lg },
-  content: {
-    paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.gutter,
-  },
 });
