@@ -5,6 +5,8 @@ import { invalidatePath } from './queryClient';
 
 type NotificationListener = (notificationId: string) => void;
 
+const RECONNECT_INTERVAL_MILLISECONDS = 15_000;
+
 const notificationListeners = new Set<NotificationListener>();
 
 export function subscribeToNotifications(listener: NotificationListener): () => void {
@@ -31,5 +33,15 @@ export function connectLiveUpdates(apiUrl: string, token: string): () => void {
     notificationListeners.forEach((listener) => listener(event.id))
   );
   socket.on('sessionRevoked', (event: { reason: SessionEndReason }) => endSession(event.reason));
-  return () => socket.disconnect();
+  // socket.io reconnects after a transport error only, and not after the server has refused the
+  // handshake, left it unanswered or disconnected the socket.
+  const reconnectTimer = setInterval(() => {
+    if (!socket.connected) {
+      socket.disconnect().connect();
+    }
+  }, RECONNECT_INTERVAL_MILLISECONDS);
+  return () => {
+    clearInterval(reconnectTimer);
+    socket.disconnect();
+  };
 }
