@@ -39,6 +39,12 @@ test('the camera at the requested position opens', () => {
   expect(screen.root.props.device).toEqual({ position: 'front' });
 });
 
+test('a photo has the orientation of the viewfinder', () => {
+  renderCamera('front');
+
+  expect(screen.root.props.orientationSource).toBe('interface');
+});
+
 test('a phone without that camera reports an error', () => {
   jest.useFakeTimers();
   const { onError } = renderCamera('back');

@@ -1,7 +1,7 @@
 import { useImperativeHandle } from 'react';
 import { CommonResolutions, usePhotoOutput } from 'react-native-vision-camera';
 import type { PhotoCameraProps } from '../photoCamera';
-import { ScannerCamera } from './ScannerCamera';
+import { CameraView } from './CameraView';
 
 export function PhotoCamera({ ref, ...cameraProps }: PhotoCameraProps) {
   // The default container on iOS is HEIC, which the server refuses.
@@ -16,5 +16,5 @@ export function PhotoCamera({ ref, ...cameraProps }: PhotoCameraProps) {
       return { uri: `file://${filePath}`, name: 'photo.jpg', mimeType: 'image/jpeg' };
     },
   }));
-  return <ScannerCamera {...cameraProps} output={output} isTorchOn={false} />;
+  return <CameraView {...cameraProps} output={output} isTorchOn={false} />;
 }

@@ -3,7 +3,7 @@ import {
   type TargetBarcodeFormat,
 } from 'react-native-vision-camera-barcode-scanner';
 import type { QrScannerProps } from '../qrScanner';
-import { ScannerCamera } from './ScannerCamera';
+import { CameraView } from './CameraView';
 
 // A new array would recreate the camera's output on each render.
 const BARCODE_FORMATS: TargetBarcodeFormat[] = ['qr-code'];
@@ -14,5 +14,5 @@ export function QrScanner({ onScan, ...cameraProps }: QrScannerProps) {
     onBarcodeScanned: ([barcode]) => barcode?.rawValue && onScan(barcode.rawValue),
     onError: cameraProps.onError,
   });
-  return <ScannerCamera output={output} {...cameraProps} />;
+  return <CameraView output={output} {...cameraProps} />;
 }

@@ -1,6 +1,6 @@
 import { isScannedCode, useObjectOutput, type ScannedObjectType } from 'react-native-vision-camera';
 import type { QrScannerProps } from '../qrScanner';
-import { ScannerCamera } from './ScannerCamera';
+import { CameraView } from './CameraView';
 
 // A new array would recreate the camera's output on each render.
 const OBJECT_TYPES: ScannedObjectType[] = ['qr'];
@@ -15,5 +15,5 @@ export function QrScanner({ onScan, ...cameraProps }: QrScannerProps) {
       }
     },
   });
-  return <ScannerCamera output={output} {...cameraProps} />;
+  return <CameraView output={output} {...cameraProps} />;
 }

@@ -11,18 +11,18 @@ import type { QrScannerProps } from '../qrScanner';
 // The device list is empty until the camera provider has started.
 const DEVICE_TIMEOUT_MILLISECONDS = 3_000;
 
-interface ScannerCameraProps extends Omit<QrScannerProps, 'onScan'> {
+interface CameraViewProps extends Omit<QrScannerProps, 'onScan'> {
   output: CameraOutput;
   position?: 'front' | 'back';
 }
 
-export function ScannerCamera({
+export function CameraView({
   output,
   position = 'back',
   isActive,
   isTorchOn,
   onError,
-}: ScannerCameraProps) {
+}: CameraViewProps) {
   const device = useCameraDevice(position);
   const camera = useRef<CameraRef>(null);
   const [isRunning, setIsRunning] = useState(false);
@@ -59,6 +59,8 @@ export function ScannerCamera({
       outputs={[output]}
       // Android's default SurfaceView ignores a parent's rounded corners and opacity.
       implementationMode="compatible"
+      // The default follows the accelerometer, which rotates a photo taken with the phone held flat.
+      orientationSource="interface"
       onStarted={() => setIsRunning(true)}
       onStopped={() => setIsRunning(false)}
       onError={onError}

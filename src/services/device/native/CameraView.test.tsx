@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { ScannerCamera } from './ScannerCamera';
+import { CameraView } from './CameraView';
 
 const mockSetTorchMode = jest.fn();
 
@@ -17,7 +17,7 @@ const startCamera = () => act(async () => screen.root.props.onStarted());
 beforeEach(() => mockSetTorchMode.mockReset().mockResolvedValue(undefined));
 
 test('the torch is set only once the camera has started', async () => {
-  render(<ScannerCamera output={{}} isActive isTorchOn onError={jest.fn()} />);
+  render(<CameraView output={{}} isActive isTorchOn onError={jest.fn()} />);
   expect(mockSetTorchMode).not.toHaveBeenCalled();
 
   await startCamera();
@@ -28,7 +28,7 @@ test('the torch is set only once the camera has started', async () => {
 test('a cancelled torch request is no camera error', async () => {
   const onError = jest.fn();
   mockSetTorchMode.mockRejectedValue(new Error('Camera is not active'));
-  render(<ScannerCamera output={{}} isActive isTorchOn onError={onError} />);
+  render(<CameraView output={{}} isActive isTorchOn onError={onError} />);
 
   await startCamera();
 
