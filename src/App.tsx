@@ -13,7 +13,7 @@ import { FeaturesContext } from './hooks/useFeatures';
 import { FEATURES } from './navigation/features';
 import { LockNavigator, RootNavigator } from './navigation/RootNavigator';
 import { persistOptions, queryClient } from './services/api';
-import { DeviceContext, useDevice, type DeviceAdapters } from './services/device';
+import { DeviceContext, type DeviceAdapters } from './services/device';
 import { createNavigationTheme, createPaperTheme, useTheme } from './theme';
 
 /** A navigation state with its own sheets. The app lock has one apart from the app's. */
@@ -28,7 +28,7 @@ function NavigationRoot({ children }: { children: ReactNode }) {
 }
 
 function AppContent() {
-  const isReady = useAppServices(useDevice());
+  const isReady = useAppServices();
   if (!isReady) {
     return null;
   }

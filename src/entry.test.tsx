@@ -17,6 +17,7 @@ jest.mock('react-native-nitro-modules', () => {
 });
 
 installNativeModules({
+  ImagePicker: {},
   NotifeeApiModule: { getTriggerNotificationIds: async () => [] },
   ReactNativeFs: {},
   RNCClipboard: {},
@@ -32,6 +33,7 @@ installNativeModules({
   },
   RNShare: {},
   RNViewShot: {},
+  Uptime: {},
   ...(Platform.OS === 'android'
     ? {
         OtpVerify: {},

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getCurrentTime } from '../../src/services/clock';
 import type { DeviceAdapters } from '../../src/services/device';
 import type { Environment } from '../../src/services/device/environment';
 import type { PermissionName } from '../../src/services/device/permissions';
@@ -28,7 +29,10 @@ export function createFakeDeviceAdapters(environment: Environment): DeviceAdapte
     location,
     reminders,
     sharing,
+    appearance: { setColorScheme: () => undefined },
     pushGateway: fakePushGateway,
+    // Follows the server's clock, which the control panel and tests advance.
+    uptime: { getMilliseconds: getCurrentTime },
     network: {
       subscribe(listener) {
         listener(useFakeDevice.getState().isOnline);

@@ -4,26 +4,31 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { Refusal } from '../../../dev/api/server';
 import { useFakeDeviceLock } from '../../../dev/devices/deviceLock';
 import { useFakeDevice } from '../../../dev/devices/fakeDevice';
+import { files } from '../../../dev/devices/files';
 import { enterPin, pressButton, renderApp } from '../../../dev/testing/renderApp';
-import { getCurrentTime, synchronizeClock } from '../../services/clock';
 import { usePreferences } from '../../services/preferences';
-import { startSession } from '../../services/session';
+import { endSession, startSession } from '../../services/session';
 
 const HOME_TEXT = 'Recent transactions';
 const LOCK_TEXT = 'Enter your PIN to open Wafira.';
 
+let uptimeMilliseconds = 0;
+const adapters = { uptime: { getMilliseconds: () => uptimeMilliseconds } };
+
+/** Advances the uptime only, as when the wall clock is set back by the same duration. */
 async function leaveApp(durationMinutes: number) {
   const changeState = (state: AppStateStatus) =>
     jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(state));
   await act(async () => {
     changeState('background');
-    synchronizeClock(new Date(getCurrentTime() + durationMinutes * 60_000).toISOString());
+    uptimeMilliseconds += durationMinutes * 60_000;
     changeState('active');
   });
 }
 
 async function renderUnlockedApp() {
   const api = await renderApp({
+    adapters,
     responses: { 'POST /pin/verify': undefined, 'PUT /profile/language': undefined },
   });
   await screen.findByText(HOME_TEXT);
@@ -33,7 +38,6 @@ async function renderUnlockedApp() {
 afterEach(() => {
   useFakeDeviceLock.setState(useFakeDeviceLock.getInitialState());
   jest.mocked(AppState.addEventListener).mockClear();
-  synchronizeClock(new Date().toISOString());
 });
 
 test('the app stays covered at launch when the device lock refuses', async () => {
@@ -77,9 +81,18 @@ test('four minutes in the background do not lock the app', async () => {
   expect(screen.getByText(HOME_TEXT)).toBeOnTheScreen();
 });
 
+test('five minutes in the background lock the app, whatever the wall clock shows', async () => {
+  await renderUnlockedApp();
+  useFakeDeviceLock.setState({ mode: 'refuses' });
+
+  await leaveApp(5);
+
+  expect(await screen.findByText(LOCK_TEXT)).toBeOnTheScreen();
+});
+
 test('a device lock added since the last unlock counts only after the PIN', async () => {
   await AsyncStorage.setItem('keychain.isDeviceLockUntrusted', 'true');
-  await renderApp({ responses: { 'POST /pin/verify': undefined } });
+  await renderApp({ adapters, responses: { 'POST /pin/verify': undefined } });
   await screen.findByText(LOCK_TEXT);
   await enterPin();
   await screen.findByText(HOME_TEXT);
@@ -91,7 +104,7 @@ test('a device lock added since the last unlock counts only after the PIN', asyn
 
 test('a device lock added between sign-in and the first app lock does not open the app', async () => {
   useFakeDeviceLock.setState({ mode: 'absent' });
-  await renderApp({ isSignedIn: false });
+  await renderApp({ adapters, isSignedIn: false });
   await screen.findByText('Open account');
   await act(() => startSession({ accessToken: 'token', scope: 'banking' }));
   await screen.findByText(HOME_TEXT);
@@ -115,6 +128,17 @@ test('signing out from the lock screen erases the token and cached data', async 
   expect(await AsyncStorage.getItem('customer.queries')).not.toEqual(
     expect.stringContaining('Siti')
   );
+});
+
+test('a sign-out deletes temporary photos and statements', async () => {
+  const deleteTemporaryFiles = jest.fn();
+  await renderApp({ adapters: { files: { ...files, deleteTemporaryFiles } } });
+  await screen.findByText(HOME_TEXT);
+  deleteTemporaryFiles.mockClear();
+
+  await act(() => endSession('signed_out'));
+
+  expect(deleteTemporaryFiles).toHaveBeenCalled();
 });
 
 test('a change of language reaches the server', async () => {

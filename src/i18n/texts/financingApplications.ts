@@ -91,6 +91,7 @@ export const financingApplications = {
     earlierDocument: { en: 'From your last application', id: 'Dari pengajuan sebelumnya' },
     photo: { en: 'Photo of the document', id: 'Foto dokumen' },
     pickFile: { en: 'Choose file', id: 'Pilih berkas' },
+    pickPhoto: { en: 'Choose from gallery', id: 'Pilih dari galeri' },
     takePhoto: { en: 'Use camera', id: 'Kamera' },
     photoHeading: { en: 'Photograph the whole page', id: 'Foto seluruh halaman' },
     photoText: {

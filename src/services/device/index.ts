@@ -1,4 +1,5 @@
 import { createContext, useContext, type ComponentType } from 'react';
+import type { SystemAppearance } from './appearance';
 import type { DatePickerProps } from './datePicker';
 import type { DeviceLock } from './deviceLock';
 import type { Environment } from './environment';
@@ -13,12 +14,14 @@ import type { QrScannerProps } from './qrScanner';
 import type { Reminders } from './reminders';
 import type { SecureStorage } from './secureStorage';
 import type { Sharing } from './sharing';
+import type { Uptime } from './uptime';
 
 /** Everything that needs native code. `App` receives it, so no screen imports a native library. */
 export interface DeviceAdapters {
   DatePicker: ComponentType<DatePickerProps>;
   PhotoCamera: ComponentType<PhotoCameraProps>;
   QrScanner: ComponentType<QrScannerProps>;
+  appearance: SystemAppearance;
   deviceLock: DeviceLock;
   environment: Environment;
   files: Files;
@@ -30,6 +33,7 @@ export interface DeviceAdapters {
   reminders: Reminders;
   secureStorage: SecureStorage;
   sharing: Sharing;
+  uptime: Uptime;
 }
 
 export const DeviceContext = createContext<DeviceAdapters | null>(null);

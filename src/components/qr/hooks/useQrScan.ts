@@ -29,7 +29,7 @@ export function useQrScan() {
 
   const imageReading = useMutation({
     async mutationFn() {
-      const file = await files.pickFile('image');
+      const file = await files.pickPhoto();
       if (!file) {
         return null;
       }

@@ -1,3 +1,4 @@
+import { Appearance } from 'react-native';
 import type { DeviceAdapters } from '..';
 import { DatePicker } from './DatePicker';
 import { deviceLock } from './deviceLock';
@@ -13,12 +14,14 @@ import { QrScanner } from './QrScanner';
 import { reminders } from './reminders';
 import { secureStorage } from './secureStorage';
 import { sharing } from './sharing';
+import uptime from './specs/NativeUptime';
 
 export function createNativeDeviceAdapters(): DeviceAdapters {
   return {
     DatePicker,
     PhotoCamera,
     QrScanner,
+    appearance: Appearance,
     deviceLock,
     environment: readEnvironment(),
     files,
@@ -30,5 +33,6 @@ export function createNativeDeviceAdapters(): DeviceAdapters {
     reminders,
     secureStorage,
     sharing,
+    uptime,
   };
 }

@@ -1,9 +1,10 @@
 import { CachesDirectoryPath, writeFile } from '@dr.pogodin/react-native-fs';
 import Clipboard from '@react-native-clipboard/clipboard';
-import { errorCodes, isErrorWithCode, saveDocuments } from '@react-native-documents/picker';
+import { saveDocuments } from '@react-native-documents/picker';
 import Share from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
 import type { Sharing } from '../sharing';
+import { ignoreCancellation } from './documentPicker';
 
 /** Returns the file's URI. The cache is the only app directory that Android lets Share expose. */
 async function writeCacheFile(fileName: string, base64Content: string): Promise<string> {
@@ -34,22 +35,15 @@ export const sharing: Sharing = {
       fileName,
       await captureRef(view, { format: 'png', result: 'base64' })
     );
-    try {
-      const [{ error }] = await saveDocuments({
-        sourceUris: [uri],
-        fileName,
-        mimeType: 'image/png',
-      });
-      if (error) {
-        throw new Error(`Could not save ${fileName}: ${error}`);
-      }
-      return true;
-    } catch (error) {
-      if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
-        return false;
-      }
-      throw error;
+    const results = await saveDocuments({
+      sourceUris: [uri],
+      fileName,
+      mimeType: 'image/png',
+    }).catch(ignoreCancellation);
+    if (results?.[0].error) {
+      throw new Error(`Could not save ${fileName}: ${results[0].error}`);
     }
+    return results !== null;
   },
   async sharePdf(base64Content, fileName) {
     const url = await writeCacheFile(fileName, base64Content);

@@ -20,7 +20,7 @@ export function IncomeDocumentField<Values extends FieldValues, Output>({
 }: FormFieldProps<Values, Output> & { incomeDocument: IncomeDocument }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController(fieldProps);
-  const { name, upload, pickFile, pickError, setIsCapturing } = incomeDocument;
+  const { name, upload, pickDocument, pickPhoto, pickError, setIsCapturing } = incomeDocument;
   const buttonProps = {
     variant: 'secondary',
     needsConnection: true,
@@ -50,7 +50,7 @@ export function IncomeDocumentField<Values extends FieldValues, Output>({
           {...buttonProps}
           icon="paperclip"
           label={t('financing.applications.form.pickFile')}
-          onPress={pickFile}
+          onPress={pickDocument}
         />
         <Button
           {...buttonProps}
@@ -59,6 +59,12 @@ export function IncomeDocumentField<Values extends FieldValues, Output>({
           onPress={() => setIsCapturing(true)}
         />
       </Row>
+      <Button
+        {...buttonProps}
+        icon="image-outline"
+        label={t('financing.applications.form.pickPhoto')}
+        onPress={pickPhoto}
+      />
     </FieldFrame>
   );
 }

@@ -2,11 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../../services/device';
+import type { LocalFile } from '../../../../services/device/files';
 import { useDocumentUpload } from '../../../onboarding';
 
 export type IncomeDocument = ReturnType<typeof useIncomeDocument>;
 
-/** Uploads the income document from the file picker or the camera, and reports its id. */
+/** Uploads the income document from a file, the photo library or the camera, and reports its id. */
 export function useIncomeDocument(onUploaded: (documentId: string) => void) {
   const { t } = useTranslation();
   const { files } = useDevice();
@@ -21,7 +22,7 @@ export function useIncomeDocument(onUploaded: (documentId: string) => void) {
     },
   });
   const picking = useMutation({
-    mutationFn: () => files.pickFile('imageOrPdf'),
+    mutationFn: (pick: () => Promise<LocalFile | null>) => pick(),
     onSuccess: (file) => file && upload.start(file),
   });
   return {
@@ -29,7 +30,8 @@ export function useIncomeDocument(onUploaded: (documentId: string) => void) {
     upload,
     isCapturing,
     setIsCapturing,
-    pickFile: picking.mutate,
+    pickDocument: () => picking.mutate(files.pickDocument),
+    pickPhoto: () => picking.mutate(files.pickPhoto),
     pickError: picking.error,
   };
 }

@@ -3,7 +3,7 @@
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:windowBackground">@color/background</item>
-        <item name="colorAccent">@color/accent</item>
+        <item name="colorAccent">@color/dialog_accent</item>
     </style>
 
     <!-- From Android 12 the system draws the launcher icon on this colour instead. -->

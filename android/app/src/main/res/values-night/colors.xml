@@ -1,0 +1,3 @@
+<resources>
+    <color name="dialog_accent">@color/accent</color>
+</resources>
