@@ -1,5 +1,7 @@
 import pytest
 
+from wafira.ledger.bank_balances import calculate_balances
+
 CAMPAIGN_FIELDS = {
     "title-en": "Books",
     "title-id": "Buku",
@@ -49,6 +51,16 @@ def test_payout_reduces_what_is_owed_once(administrator, balance_path):
         administrator.post(balance_path, amount="20.000", reference="TRF-1")
 
     assert "<strong>Rp30.000</strong>" in administrator.get("/console/institution-balances").text
+
+
+def test_payout_is_posted_to_the_ledger_once(app, administrator, balance_path, institution_id):
+    for _ in range(2):
+        administrator.post(balance_path, amount="20.000", reference="TRF-1")
+
+    with app.app_context():
+        balances = calculate_balances()
+    assert balances[f"payable:infaq:{institution_id}"] == 30_000
+    assert balances["settlement:remittances"] == 20_000
 
 
 def test_payout_above_what_is_owed_is_refused(administrator, balance_path):

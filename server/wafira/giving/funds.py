@@ -5,12 +5,19 @@ from uuid import UUID
 import sqlalchemy as sa
 from sqlalchemy.dialects.postgresql import insert
 
-from wafira.database import db
+from wafira.database import db, generate_id
 from wafira.errors import InvalidRequestError, NotFoundError
 from wafira.giving.errors import InstitutionUnavailableError
 from wafira.giving.models import GivingFund, Institution, InstitutionBalance, InstitutionPayout
+from wafira.ledger.journals import post_journal
 from wafira.ledger.posting import Posting
 from wafira.money import format_rupiah
+
+REMITTANCE_SETTLEMENT = "settlement:remittances"
+
+
+def get_payable_account(institution_id: UUID, fund: GivingFund) -> str:
+    return f"payable:{fund}:{institution_id}"
 
 
 def get_receiving_institution(institution_id: UUID, fund: GivingFund) -> Institution:
@@ -35,19 +42,26 @@ def credit_fund(institution_id: UUID, fund: GivingFund, amount: int) -> Posting:
             set_={"collected": InstitutionBalance.collected + amount},
         )
     )
-    return Posting(f"payable:{fund}:{institution_id}", amount)
+    return Posting(get_payable_account(institution_id, fund), amount)
 
 
 def record_payout(balance: InstitutionBalance, amount: int, reference: str) -> None:
     db.session.refresh(balance, with_for_update=True)
-    payout = {
+    payout_key = {
         "institution_id": balance.institution_id,
         "fund": balance.fund,
         "reference": reference,
     }
-    if db.session.scalar(sa.select(InstitutionPayout).filter_by(**payout)):
+    if db.session.scalar(sa.select(InstitutionPayout).filter_by(**payout_key)):
         raise InvalidRequestError(f"A payout with reference {reference} is already recorded.")
     if amount > balance.owed:
         raise InvalidRequestError(f"The amount exceeds the {format_rupiah(balance.owed)} owed.")
     balance.paid_out += amount
-    db.session.add(InstitutionPayout(amount=amount, **payout))
+    payout = InstitutionPayout(id=generate_id(), amount=amount, **payout_key)
+    db.session.add(payout)
+    post_journal(
+        payout.id,
+        amount,
+        source=get_payable_account(balance.institution_id, balance.fund),
+        destination=REMITTANCE_SETTLEMENT,
+    )

@@ -68,7 +68,7 @@ class Campaign(Base):
 
 
 class InstitutionBalance(Base):
-    """`collected` equals the sum of the fund's ledger account, without having to add it up."""
+    """`owed` equals the sum of the fund's ledger account, without having to add it up."""
 
     __tablename__ = "institution_balances"
     __table_args__ = (

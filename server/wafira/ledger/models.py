@@ -143,6 +143,7 @@ class LedgerEntry(Base):
     __tablename__ = "ledger_entries"
     __table_args__ = (
         sa.CheckConstraint("(account_id IS NULL) <> (bank_account IS NULL)", name="one_account"),
+        sa.CheckConstraint("(transaction_id IS NULL) <> (journal_id IS NULL)", name="one_cause"),
         # With `amount`, a statement's opening balance is summed without reading the table.
         sa.Index(
             None,
@@ -156,7 +157,9 @@ class LedgerEntry(Base):
 
     id: Mapped[int] = mapped_column(sa.Identity(), primary_key=True)
     created_at: Mapped[datetime]
-    transaction_id: Mapped[TransactionId] = mapped_column(index=True)
+    transaction_id: Mapped[TransactionId | None] = mapped_column(index=True)
+    # For a move between two of the bank's own accounts: the id of the record that caused it.
+    journal_id: Mapped[UUID | None]
     account_id: Mapped[UUID | None] = mapped_column(sa.ForeignKey(Account.id))
     # One of the bank's own accounts, such as "settlement:qris". It has no row to contend for.
     bank_account: Mapped[str | None]

@@ -1,4 +1,4 @@
-"""The only code that writes ledger entries and balances."""
+"""The only code that writes customers' transactions, their entries and balances."""
 
 import secrets
 from collections import Counter

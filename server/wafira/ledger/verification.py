@@ -10,10 +10,10 @@ from wafira.ledger.models import Account, LedgerEntry
 
 
 def find_unbalanced_transactions() -> Sequence[UUID]:
+    """Find transactions and journals whose entries do not sum to zero."""
+    cause_id = sa.func.coalesce(LedgerEntry.transaction_id, LedgerEntry.journal_id, type_=sa.Uuid)
     return db.session.scalars(
-        sa.select(LedgerEntry.transaction_id)
-        .group_by(LedgerEntry.transaction_id)
-        .having(sa.func.sum(LedgerEntry.amount) != 0)
+        sa.select(cause_id).group_by(cause_id).having(sa.func.sum(LedgerEntry.amount) != 0)
     ).all()
 
 
