@@ -4,7 +4,7 @@ from io import BytesIO
 import pytest
 
 from tests.support.console import StaffClient
-from tests.support.documents import create_image
+from tests.support.documents import count_stored_documents, create_image
 from tests.support.onboarding import PERSONAL_DATA
 
 NEW_PHONE = "+6281377770001"
@@ -189,3 +189,16 @@ def test_earlier_number_identifies_the_owner_after_a_takeover(verifier, verifica
     response = verifier.post("/recoveries/identity", verification, **describe_identity(customer))
 
     assert response.status_code == 200
+
+
+def test_only_a_submitted_request_keeps_its_photos(
+    app, prepare_recovery, submit_recovery, customer, clock, run_jobs
+):
+    prepare_recovery(customer, "+6281377770002")
+    submit_recovery(customer, None)
+    assert count_stored_documents(app) == 8
+    clock.advance(hours=25)
+
+    run_jobs("delete_unused_documents")
+
+    assert count_stored_documents(app) == 4
