@@ -10,7 +10,6 @@ from tests.financing.helpers import (
     submit_and_approve,
 )
 from tests.support.gold import give_gold, set_gold_price
-from tests.support.investing import pay_order
 
 ACCEPTANCE_PATH = "/financing/acceptances/quotes"
 
@@ -28,7 +27,7 @@ def prepare_acceptance(customer, order):
 
 
 def prepare_deposit_withdrawal(customer):
-    pay_order(customer, "/deposits/quotes", amount=2_000_000, tenorMonths=1, rollover=False)
+    customer.pay_order("/deposits/quotes", amount=2_000_000, tenorMonths=1, rollover=False)
     [deposit] = customer.get("/deposits").json["items"]
     return f"/deposits/{deposit['id']}/withdrawal-quotes", {}
 
@@ -66,4 +65,4 @@ def test_hold_ends_after_24_hours(customer, change_email, clock):
     change_email()
     clock.advance(hours=24)
 
-    assert pay_order(customer, path, **body)["status"] == "success"
+    assert customer.pay_order(path, **body)["status"] == "success"

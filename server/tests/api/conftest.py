@@ -5,7 +5,6 @@ from dev.seed import seed_catalog
 from tests.financing import helpers as financing
 from tests.support.documents import upload_document
 from tests.support.gold import set_gold_price
-from tests.support.investing import pay_order
 from tests.support.qr import quote_qr_payment
 from tests.support.transfers import OTHER_BANK_ACCOUNT
 
@@ -48,8 +47,8 @@ def owned_ids(owner, catalog_ids):
 
     bill_number = {"billerId": catalog_ids["billerId"], "customerNumber": STUDENT_NUMBER}
     payment_id = owner.pay_quote(quote_qr_payment(owner)).json["id"]
-    pay_order(owner, "/bonds/quotes", seriesId=catalog_ids["seriesId"], units=1)
-    pay_order(owner, "/deposits/quotes", amount=10_000_000, tenorMonths=3, rollover=False)
+    owner.pay_order("/bonds/quotes", seriesId=catalog_ids["seriesId"], units=1)
+    owner.pay_order("/deposits/quotes", amount=10_000_000, tenorMonths=3, rollover=False)
     owner.put("/funds/risk-profile", answers=[2] * 4)
     case = owner.post(
         "/support/cases", transactionId=payment_id, reason="other", message="Please check this"

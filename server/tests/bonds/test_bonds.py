@@ -8,7 +8,6 @@ from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.investing import (
     create_series,
     list_payments_of_kind,
-    pay_order,
     run_on_two_workers,
     set_time,
 )
@@ -29,7 +28,7 @@ def series(app):
 
 
 def order_units(customer, series, units):
-    pay_order(customer, "/bonds/quotes", seriesId=str(series.id), units=units)
+    customer.pay_order("/bonds/quotes", seriesId=str(series.id), units=units)
     return customer.get("/bonds/orders").json["items"][0]
 
 

@@ -4,7 +4,6 @@ from tests.support.concurrency import count_outcomes
 from tests.support.investing import (
     enter_pool_income,
     list_payments_of_kind,
-    pay_order,
     run_on_two_workers,
     set_time,
 )
@@ -29,8 +28,8 @@ def run_jobs_at(clock, customer, run_jobs):
 
 
 def place_deposit(customer, amount=10_000_000, tenor_months=12, rollover=False):
-    pay_order(
-        customer, "/deposits/quotes", amount=amount, tenorMonths=tenor_months, rollover=rollover
+    customer.pay_order(
+        "/deposits/quotes", amount=amount, tenorMonths=tenor_months, rollover=rollover
     )
     return f"/deposits/{customer.get('/deposits').json['items'][0]['id']}"
 
@@ -148,7 +147,7 @@ def test_an_early_withdrawal_forfeits_only_the_current_month(app, customer, cloc
     path = place_deposit(customer)
     enter_pool_income(app, "2027-01")
     set_time(clock, customer, "2027-02-20T10:00")
-    details = pay_order(customer, f"{path}/withdrawal-quotes")["details"]
+    details = customer.pay_order(f"{path}/withdrawal-quotes")["details"]
     enter_pool_income(app, "2027-02")
     run_jobs_at("2027-03-12")
     assert (details["forfeitedProfit"], details["forfeitedProfitDate"]) == (48_131, "2027-03-12")

@@ -5,7 +5,6 @@ from tests.financing.helpers import (
     get_grams,
     give_plan,
     list_notification_texts,
-    quote_and_pay,
     sign_contract,
 )
 from tests.support.concurrency import run_concurrently
@@ -30,7 +29,7 @@ def test_gold_joins_the_holding_with_the_last_instalment(customer):
     plan_id = give_plan(customer, 59)
     assert get_grams(customer) == (0, 0, 0)
 
-    quote_and_pay(customer, INSTALMENT_QUOTES, contractId=plan_id, number=60)
+    customer.pay_order(INSTALMENT_QUOTES, contractId=plan_id, number=60)
 
     summary = get_contract(customer, plan_id)["summary"]
     assert (summary["status"], summary["remainingAmount"]) == ("paid_off", 0)
@@ -39,7 +38,7 @@ def test_gold_joins_the_holding_with_the_last_instalment(customer):
 
 def test_instalment_is_payable_only_once_its_month_has_begun(customer):
     contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
-    quote_and_pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)
+    customer.pay_order(INSTALMENT_QUOTES, contractId=contract_id, number=1)
 
     response = customer.post(INSTALMENT_QUOTES, contractId=contract_id, number=2)
 
@@ -53,7 +52,7 @@ def test_overdue_instalment_has_no_late_fee(customer, advance_days):
 
     assert get_contract(customer, contract_id)["summary"]["overdueDayCount"] == 10
     assert (
-        quote_and_pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)["total"]
+        customer.pay_order(INSTALMENT_QUOTES, contractId=contract_id, number=1)["total"]
         == 1_100_000
     )
 
@@ -61,9 +60,9 @@ def test_overdue_instalment_has_no_late_fee(customer, advance_days):
 def test_early_settlement_waives_the_margin_of_months_not_elapsed(customer, advance_days):
     contract_id = sign_contract(customer, MULTIPURPOSE_ORDER)
     advance_days(31)
-    quote_and_pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)
+    customer.pay_order(INSTALMENT_QUOTES, contractId=contract_id, number=1)
 
-    payment = quote_and_pay(customer, SETTLEMENT_QUOTES, contractId=contract_id)
+    payment = customer.pay_order(SETTLEMENT_QUOTES, contractId=contract_id)
 
     assert payment["details"]["settlement"] == {
         "remainingAmount": 12_100_000,
@@ -76,7 +75,7 @@ def test_early_settlement_waives_the_margin_of_months_not_elapsed(customer, adva
 def test_settlement_quote_expires_when_an_instalment_is_paid(customer):
     contract_id = sign_contract(customer, GOLD_INSTALMENT_ORDER)
     quote = customer.create_quote(SETTLEMENT_QUOTES, contractId=contract_id)
-    quote_and_pay(customer, INSTALMENT_QUOTES, contractId=contract_id, number=1)
+    customer.pay_order(INSTALMENT_QUOTES, contractId=contract_id, number=1)
 
     assert customer.pay_quote(quote).json["code"] == "QUOTE_EXPIRED"
 

@@ -6,7 +6,6 @@ from tests.financing.helpers import (
     get_pawn,
     order_sale,
     pawn_ten_grams,
-    quote_and_pay,
 )
 from tests.support.gold import set_gold_price
 from wafira.database import db
@@ -21,7 +20,7 @@ def test_part_payment_pays_the_fee_first(customer, advance_days):
     pawn_id = pawn_ten_grams(customer)
     advance_days(20)
 
-    quote_and_pay(customer, REPAYMENT_QUOTES, pawnId=pawn_id, amount=1_000_000)
+    customer.pay_order(REPAYMENT_QUOTES, pawnId=pawn_id, amount=1_000_000)
 
     assert get_debt(customer, pawn_id) == {
         "principal": 16_240_000,
@@ -41,7 +40,7 @@ def test_redemption_returns_the_gold_and_stops_the_fee(customer, advance_days):
     pawn_id = pawn_ten_grams(customer)
     advance_days(120)
 
-    payment = quote_and_pay(customer, REPAYMENT_QUOTES, pawnId=pawn_id)
+    payment = customer.pay_order(REPAYMENT_QUOTES, pawnId=pawn_id)
     advance_days(30)
 
     assert (payment["total"], get_debt(customer, pawn_id)["total"]) == (17_960_000, 0)
@@ -72,7 +71,7 @@ def test_renewal_charges_no_day_twice(app, customer, advance_days):
     advance_days(110)
     set_gold_price(app)
 
-    payment = quote_and_pay(customer, RENEWAL_QUOTES, pawnId=pawn_id)
+    payment = customer.pay_order(RENEWAL_QUOTES, pawnId=pawn_id)
 
     pawn = get_pawn(customer, pawn_id)
     assert (payment["total"], get_debt(customer, pawn_id)["total"]) == (985_000, 17_000_000)
@@ -84,7 +83,7 @@ def test_renewal_repays_the_excess_loan_when_gold_has_fallen(app, customer, adva
     advance_days(120)
     set_gold_price(app, 1_800_000)
 
-    payment = quote_and_pay(customer, RENEWAL_QUOTES, pawnId=pawn_id)
+    payment = customer.pay_order(RENEWAL_QUOTES, pawnId=pawn_id)
     advance_days(1)
 
     assert payment["details"]["principalPart"] == 1_700_000
@@ -164,7 +163,7 @@ def test_shortfall_stays_owed_without_further_fees(app, customer, advance_days, 
     order_sale(app, pawn_id, sell_per_gram=1_700_000)
     advance_days(30)
 
-    payment = quote_and_pay(customer, REPAYMENT_QUOTES, pawnId=pawn_id)
+    payment = customer.pay_order(REPAYMENT_QUOTES, pawnId=pawn_id)
 
     assert (payment["total"], get_pawn(customer, pawn_id)["summary"]["status"]) == (
         1_080_000,

@@ -14,7 +14,6 @@ from tests.financing.helpers import (
     give_plan,
     pawn_ten_grams,
     quote_acceptance,
-    quote_and_pay,
     save_settings,
     sign_contract,
     simulate_order,
@@ -163,9 +162,7 @@ def test_instalment_paid_before_acceptance_changes_the_settlement(customer):
     application_id = submit_and_approve(customer, create_plan_order(plan_id))
     old_quote = quote_acceptance(customer, application_id)
 
-    instalment = quote_and_pay(
-        customer, "/financing/instalments/quotes", contractId=plan_id, number=49
-    )
+    instalment = customer.pay_order("/financing/instalments/quotes", contractId=plan_id, number=49)
 
     assert customer.pay_quote(old_quote).json["code"] == "QUOTE_EXPIRED"
     assert (
@@ -178,7 +175,7 @@ def test_paying_off_a_plan_cancels_its_pawn_application(customer):
     plan_id = give_plan(customer, 48)
     application_id = submit_and_approve(customer, create_plan_order(plan_id))
 
-    quote_and_pay(customer, "/financing/settlements/quotes", contractId=plan_id)
+    customer.pay_order("/financing/settlements/quotes", contractId=plan_id)
 
     assert get_application(customer, application_id)["status"] == "cancelled"
     assert get_grams(customer) == (10, 0, 0)

@@ -4,7 +4,6 @@ from dev.simulator.core import FailureMode
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.investing import (
     create_fund,
-    pay_order,
     publish_nav,
     run_on_two_workers,
     set_time,
@@ -44,7 +43,7 @@ def holder(customer, fund, settle_at_nav):
 
 
 def buy_fund(customer, fund, amount=1_000_000):
-    return pay_order(customer, "/funds/quotes", fundId=str(fund.id), amount=amount)
+    return customer.pay_order("/funds/quotes", fundId=str(fund.id), amount=amount)
 
 
 def get_fund(customer):

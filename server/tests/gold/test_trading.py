@@ -5,7 +5,6 @@ import pytest
 
 from tests.support.concurrency import count_outcomes, run_concurrently
 from tests.support.gold import give_gold, set_gold_price
-from tests.support.investing import pay_order
 from wafira.database import db
 from wafira.gold.holdings import move_gold
 from wafira.gold.models import GoldBucket
@@ -24,7 +23,7 @@ def get_grams(customer):
 
 
 def test_a_purchase_adds_the_grams_and_debits_the_quote(customer):
-    pay_order(customer, "/gold/quotes", side="buy", grams="0.5")
+    customer.pay_order("/gold/quotes", side="buy", grams="0.5")
     assert (get_grams(customer), customer.get_balance()) == (Decimal("0.5"), BALANCE - 1_050_000)
 
 
@@ -72,7 +71,7 @@ def test_a_stale_price_gives_no_quote(customer, clock):
 @pytest.mark.parametrize(("grams", "total"), [("5", 10_000_000), ("6", 11_970_000)])
 def test_only_a_sale_above_ten_million_is_taxed(customer, grams, total):
     give_gold(customer, 6)
-    pay_order(customer, "/gold/quotes", side="sell", grams=grams)
+    customer.pay_order("/gold/quotes", side="sell", grams=grams)
     assert customer.get_balance() == BALANCE + total
 
 
@@ -115,7 +114,7 @@ def test_no_sequence_of_trades_at_one_price_gains_through_rounding(app, customer
             ]
         )
         wealth = customer.get_balance() + grams * per_gram
-        pay_order(customer, "/gold/quotes", side=side, **quantity)
+        customer.pay_order("/gold/quotes", side=side, **quantity)
         assert 0 <= wealth - (customer.get_balance() + get_grams(customer) * per_gram) < 1
 
 

@@ -4,7 +4,7 @@ import pytest
 
 from tests.support.console import StaffClient, list_audit_events
 from tests.support.gold import set_feed_price, set_gold_price
-from tests.support.investing import create_series, enter_pool_income, pay_order, set_time
+from tests.support.investing import create_series, enter_pool_income, set_time
 
 SERIES_FORM = {
     "code": "SR030",
@@ -53,7 +53,7 @@ def test_invalid_terms_name_their_fault(administrator, change, message):
 
 def test_a_series_with_an_order_keeps_its_terms(app, administrator, customer):
     series = create_series(app)
-    pay_order(customer, "/bonds/quotes", seriesId=str(series.id), units=1)
+    customer.pay_order("/bonds/quotes", seriesId=str(series.id), units=1)
     assert (
         "keeps its terms"
         in administrator.post(f"/console/bond-series/{series.id}", **SERIES_FORM).text
@@ -62,7 +62,7 @@ def test_a_series_with_an_order_keeps_its_terms(app, administrator, customer):
 
 def test_a_series_is_allotted_once_and_only_after_its_offer(app, customer, clock, run_jobs):
     series = create_series(app)
-    pay_order(customer, "/bonds/quotes", seriesId=str(series.id), units=4)
+    customer.pay_order("/bonds/quotes", seriesId=str(series.id), units=4)
     for wib_time, percent in (
         ("2027-01-20T23:00", "25"),
         ("2027-01-21T09:00", "50"),
@@ -89,7 +89,7 @@ def test_pool_income_is_for_an_ended_month(administrator, month, message):
 
 
 def test_pool_income_that_was_paid_out_cannot_change(app, customer, clock, run_jobs):
-    pay_order(customer, "/deposits/quotes", amount=2_000_000, tenorMonths=1, rollover=False)
+    customer.pay_order("/deposits/quotes", amount=2_000_000, tenorMonths=1, rollover=False)
     income = enter_pool_income(app, "2027-01")
     clock.advance(days=31)
     run_jobs("advance_deposits", "pay_deposit_profit_shares")

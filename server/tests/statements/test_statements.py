@@ -74,7 +74,10 @@ def test_month_without_transactions_carries_the_balance(customer, clock):
     ("name", "expected"),
     [
         ("Nguyễn Şükrü Łukasz", "Nguyễn Şükrü Łukasz"),
-        ("Siti 李 \U0001f338", "Siti ? ?"),
+        ("Siti 李明", "Siti LiMing"),
+        ("Siti Иванова", "Siti Ivanova"),
+        ("Siti سليم", "Siti slym"),
+        ("Siti \U0001f338", "Siti :cherry_blossom:"),
         ("<b>A & B</i>", "<b>A & B</i>"),
     ],
 )

@@ -45,6 +45,12 @@ class CustomerClient:
             },
         )
 
+    def pay_order(self, path, **body):
+        """Quote an order and pay it, which must succeed."""
+        response = self.pay_quote(self.create_quote(path, **body))
+        assert response.status_code == 200, response.json
+        return response.json
+
     def get_balance(self):
         accounts = self.get("/accounts").json["items"]
         return next(item["balance"] for item in accounts if item["id"] == str(self.account_id))

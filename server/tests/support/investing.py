@@ -25,12 +25,6 @@ def set_time(clock, customer, wib_time):
         db.session.commit()
 
 
-def pay_order(customer, path, **body):
-    response = customer.pay_quote(customer.create_quote(path, **body))
-    assert response.status_code == 200, response.json
-    return response.json
-
-
 def list_payments_of_kind(customer, kind):
     return [item for item in customer.list_payments() if item["details"]["kind"] == kind]
 

@@ -68,6 +68,26 @@ def test_next_page_keeps_the_filter(customer, payments):
     assert list_counterparties(customer, type="transfer", cursor=cursor) == ["Wafira"]
 
 
+def test_query_count_does_not_grow_with_the_page(app, customer, payments):
+    with app.app_context():
+        engine = db.engine
+    statements = []
+
+    def record_statement(statement, **_):
+        statements.append(statement)
+
+    def count_queries(row_count):
+        statements.clear()
+        assert len(customer.get("/transactions", limit=row_count).json["items"]) == row_count
+        return len(statements)
+
+    sa.event.listen(engine, "before_cursor_execute", record_statement, named=True)
+    try:
+        assert count_queries(1) == count_queries(3) > 0
+    finally:
+        sa.event.remove(engine, "before_cursor_execute", record_statement)
+
+
 def test_search_can_use_the_trigram_index(app):
     statement = sa.select(Transaction.id).where(create_search_condition("ranum"))
     with app.app_context():

@@ -10,13 +10,15 @@ from wafira.access.freeze_links import create_freeze_url
 from wafira.access.models import Recovery, RecoveryStatus
 from wafira.access.schemas import ContactChangeRequest, PinChangeRequest
 from wafira.api.schemas import LocalizedText
-from wafira.auth.errors import VerificationExpiredError
 from wafira.auth.models import SessionEndReason, Verification
 from wafira.auth.pin import keep_pin_reset_on_refusal, set_pin, verify_pin
 from wafira.auth.schemas import VerificationResponse
 from wafira.auth.sessions import end_sessions
 from wafira.auth.sign_in import find_customer_by_phone
-from wafira.auth.verifications import lock_completed_verification, start_verification
+from wafira.auth.verifications import (
+    lock_own_verification,
+    start_verification,
+)
 from wafira.customers.locking import lock_customer, lock_customer_record
 from wafira.customers.models import Customer, KycStatus
 from wafira.database import db
@@ -121,15 +123,9 @@ def start_contact_change(customer_id: UUID, body: ContactChangeRequest) -> Verif
         )
 
 
-def consume_own_verification(verification: Verification, customer_id: UUID) -> None:
-    if verification.customer_id != customer_id:
-        raise VerificationExpiredError("verificationToken is unknown, used or expired")
-    verification.is_consumed = True
-
-
 def complete_contact_change(customer_id: UUID, token: str) -> None:
-    verification = lock_completed_verification(token, CONTACT_CHANGE)
-    consume_own_verification(verification, customer_id)
+    verification = lock_own_verification(customer_id, token, CONTACT_CHANGE)
+    verification.is_consumed = True
     customer = lock_customer_record(customer_id)
     replace_contacts(
         customer, verification.phone or customer.phone, verification.email or customer.email

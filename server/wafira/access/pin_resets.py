@@ -3,11 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from wafira.access.credentials import (
-    consume_own_verification,
-    record_credential_change,
-    replace_pin,
-)
+from wafira.access.credentials import record_credential_change, replace_pin
 from wafira.access.schemas import IdentityRequest, PinResetRequest
 from wafira.api.schemas import LocalizedText
 from wafira.auth.errors import DetailsMismatchError, VerificationStepError
@@ -22,6 +18,7 @@ from wafira.auth.sign_in import (
 from wafira.auth.verifications import (
     get_customer_state,
     lock_completed_verification,
+    lock_own_verification,
     start_verification,
 )
 from wafira.customers.models import Customer
@@ -80,6 +77,6 @@ def reset_pin_and_sign_in(body: SessionRequest) -> str:
 
 
 def reset_own_pin(customer_id: UUID, body: PinResetRequest) -> None:
-    verification = lock_completed_verification(body.verification_token, PIN_RESET)
-    consume_own_verification(verification, customer_id)
+    verification = lock_own_verification(customer_id, body.verification_token, PIN_RESET)
+    verification.is_consumed = True
     reset_pin(verification, body.pin)

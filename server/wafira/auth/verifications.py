@@ -2,6 +2,7 @@
 
 import secrets
 from datetime import timedelta
+from uuid import UUID
 
 import sqlalchemy as sa
 
@@ -124,4 +125,12 @@ def lock_completed_verification(token: str, *purposes: str) -> Verification:
         or get_step(verification) is not VerificationStep.VERIFIED
     ):
         raise VerificationStepError(f"Verification is not a completed {' or '.join(purposes)}")
+    return verification
+
+
+def lock_own_verification(customer_id: UUID, token: str, purpose: str) -> Verification:
+    """Lock a completed verification that the signed-in customer started."""
+    verification = lock_completed_verification(token, purpose)
+    if verification.customer_id != customer_id:
+        raise VerificationExpiredError("verificationToken is unknown, used or expired")
     return verification

@@ -1,7 +1,7 @@
 """The daily check of saved numbers, which reminds once of each bill that is about to be due."""
 
 from collections.abc import Sequence
-from datetime import date, timedelta
+from datetime import date
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -24,9 +24,8 @@ from wafira.database import db, generate_id
 from wafira.jobs import process_rows
 from wafira.money import format_rupiah
 from wafira.notifications.models import NotificationCategory
+from wafira.notifications.reminders import get_reminder_window
 from wafira.notifications.service import AppLink, notify_customer
-
-REMINDER_LEAD_TIME = timedelta(days=3)
 
 
 def describe_due_date(due_date: date) -> LocalizedText:
@@ -68,7 +67,7 @@ def send_reminder(saved_number: SavedBillNumber, due_date: date, bills: Sequence
 
 
 def remind_of_due_bills(saved_number: SavedBillNumber) -> None:
-    today = get_business_date()
+    first_date, last_date = get_reminder_window()
     pending_ids = list_pending_bill_ids(saved_number.biller_id, saved_number.customer_number)
     new_bills_by_date: dict[date, list[BillItem]] = {}
     reminded_keys = []
@@ -76,7 +75,7 @@ def remind_of_due_bills(saved_number: SavedBillNumber) -> None:
         if (
             bill.due_date is None
             or bill.id in pending_ids
-            or not today <= bill.due_date <= today + REMINDER_LEAD_TIME
+            or not first_date <= bill.due_date <= last_date
         ):
             continue
         # A biller may reuse a bill number for the next period, or move a due date.

@@ -4,11 +4,13 @@ from datetime import timedelta
 from uuid import UUID
 
 from wafira.api.schemas import LocalizedText
-from wafira.auth.errors import VerificationExpiredError
 from wafira.auth.models import Verification
 from wafira.auth.pin import check_pin_strength, keep_pin_reset_on_refusal, verify_pin
 from wafira.auth.schemas import VerificationResponse
-from wafira.auth.verifications import lock_completed_verification, start_verification
+from wafira.auth.verifications import (
+    lock_own_verification,
+    start_verification,
+)
 from wafira.cards.errors import CardDetailsMismatchError
 from wafira.cards.messages import notify_security_change
 from wafira.cards.schemas import CardActivationCompletion, CardActivationRequest
@@ -66,9 +68,9 @@ def start_activation(customer: Customer, request: CardActivationRequest) -> Veri
 
 def complete_activation(customer: Customer, request: CardActivationCompletion) -> None:
     """Consume the verification only once the issuer confirms, so that an outage allows a retry."""
-    verification = lock_completed_verification(request.verification_token, ACTIVATION_PURPOSE)
-    if verification.customer_id != customer.id:
-        raise VerificationExpiredError("verificationToken is unknown, used or expired")
+    verification = lock_own_verification(
+        customer.id, request.verification_token, ACTIVATION_PURPOSE
+    )
     check_card_holds(customer.id)
     check_pin_strength(request.card_pin, customer.birth_date)
     db.session.commit()

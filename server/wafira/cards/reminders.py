@@ -1,7 +1,6 @@
 """One reminder per bill, shortly before its due date."""
 
 from contextlib import suppress
-from datetime import timedelta
 from uuid import UUID
 
 import sqlalchemy as sa
@@ -10,20 +9,17 @@ from wafira.api.schemas import LocalizedText
 from wafira.cards.messages import notify_bill
 from wafira.cards.models import Card
 from wafira.cards.sync import refresh_card
-from wafira.clock import get_business_date
 from wafira.customers.locking import lock_customer
 from wafira.database import db
 from wafira.errors import PartnerUnavailableError
 from wafira.jobs import process_rows
-
-REMINDER_LEAD_TIME = timedelta(days=3)
+from wafira.notifications.reminders import get_reminder_window
 
 
 def is_reminder_due() -> sa.ColumnElement[bool]:
-    today = get_business_date()
     return (
         (Card.bill_amount > 0)
-        & Card.due_date.between(today, today + REMINDER_LEAD_TIME)
+        & Card.due_date.between(*get_reminder_window())
         & Card.reminded_due_date.is_distinct_from(Card.due_date)
     )
 

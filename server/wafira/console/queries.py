@@ -8,6 +8,7 @@ from flask import abort, request
 
 from wafira.api.paging import Page, PageQuery, fetch_page
 from wafira.database import Base, db
+from wafira.formatting import collapse_whitespace
 
 Record = TypeVar("Record", bound=Base)
 
@@ -43,7 +44,7 @@ def fetch_requested_page(
 
 def get_search_text() -> str:
     """Return what was typed into the `search_form` macro."""
-    return " ".join(request.args.get("search", "").split())[:MAX_SEARCH_LENGTH]
+    return collapse_whitespace(request.args.get("search", ""))[:MAX_SEARCH_LENGTH]
 
 
 def is_searchable(search_text: str) -> bool:

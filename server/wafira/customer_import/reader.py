@@ -6,6 +6,8 @@ from collections.abc import Iterator
 from itertools import islice
 from typing import NamedTuple, TextIO
 
+from wafira.formatting import collapse_whitespace
+
 DELIMITERS = ",;\t|"
 MAX_HEADER_ROW_NUMBER = 30
 
@@ -94,7 +96,7 @@ def read_rows(file: TextIO) -> Iterator[SourceRow]:
         for row_number, raw_cells in enumerate(rows, start=1):
             if row_number <= header.row_number:
                 continue
-            cells = [" ".join(cell.split()) for cell in raw_cells]
+            cells = [collapse_whitespace(cell) for cell in raw_cells]
             if any(cells) and identify_columns(cells) != header.columns:
                 values = {
                     name: cell for name, cell in zip(header.columns, cells, strict=False) if name

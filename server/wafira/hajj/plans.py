@@ -15,9 +15,9 @@ from wafira.hajj.accounts import get_hajj_account
 from wafira.hajj.models import HajjPlan, HajjRun, HajjRunStatus
 from wafira.hajj.schemas import HajjPlanPreview, HajjPlanRequest, HajjPlanTerms
 from wafira.hajj.settings import HajjSettings
-from wafira.ledger.accounts import check_account_active, get_account
-from wafira.ledger.models import AccountType
-from wafira.payments.errors import AccountNotAllowedError, AmountBelowMinimumError
+from wafira.ledger.accounts import check_account_active
+from wafira.payments.errors import AmountBelowMinimumError
+from wafira.payments.scheduled_debits import get_source_account
 
 ONE_MONTH = relativedelta(months=1)
 
@@ -83,11 +83,8 @@ def cancel_retries(plan: HajjPlan) -> None:
 def store_plan(customer_id: UUID, request: HajjPlanRequest) -> None:
     check_monthly_amount(request.monthly_amount)
     account = get_hajj_account(customer_id)
-    source_account = get_account(customer_id, request.source_account_id)
-    if source_account.type is not AccountType.SAVINGS:
-        raise AccountNotAllowedError("sourceAccountId must be a savings account")
+    source_account = get_source_account(customer_id, request.source_account_id)
     check_account_active(account.status)
-    check_account_active(source_account.status)
     plan = find_plan(account.id)
     due_date, next_run = choose_run_dates(plan, request.day_of_month)
     if plan and plan.due_date != due_date:

@@ -36,7 +36,9 @@ class ChartPoint(ApiModel):
 
 
 class ValueChart(ApiModel):
-    points: list[ChartPoint] = Field(description="Evenly spaced, oldest first, ending today")
+    points: list[ChartPoint] = Field(
+        description="Evenly spaced, oldest first, ending today; a day without a value is left out"
+    )
 
 
 def list_chart_dates(chart_range: ChartRange, first_date: date) -> list[date]:

@@ -7,6 +7,7 @@ from flask_mail import Connection, Mail, Message
 from wafira.config import SmtpConfig
 from wafira.context import get_config
 from wafira.errors import PartnerUnavailableError
+from wafira.formatting import collapse_whitespace
 
 
 class VerifiedConnection(Connection):
@@ -31,6 +32,8 @@ def configure_mail(app: Flask, smtp: SmtpConfig) -> None:
 def send_email(recipient: str, subject: str, text: str) -> None:
     try:
         with VerifiedConnection(current_app.extensions["mail"]) as connection:
-            connection.send(Message(" ".join(subject.split()), recipients=[recipient], body=text))
+            connection.send(
+                Message(collapse_whitespace(subject), recipients=[recipient], body=text)
+            )
     except OSError as error:
         raise PartnerUnavailableError(f"SMTP failed with {type(error).__name__}") from None

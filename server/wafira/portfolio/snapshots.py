@@ -69,13 +69,22 @@ def snapshot_portfolios() -> None:
     process_rows(Customer.id, ~has_snapshot & is_investor, store_snapshot)
 
 
+def select_value_on(customer_id: UUID, day: sa.ColumnElement[date]) -> sa.Select[int]:
+    """Select NULL for a day that the job missed. A zero holds until the next snapshot."""
+    is_known = (PortfolioSnapshot.snapshot_date == day) | (PortfolioSnapshot.value == 0)
+    return select_last_value(customer_id, day).with_only_columns(
+        sa.case((is_known, PortfolioSnapshot.value))
+    )
+
+
 def build_portfolio_chart(customer_id: UUID, chart_range: ChartRange) -> ValueChart:
-    """A day without a snapshot keeps the previous value. Today's point is the current value."""
+    """Today's point is the current value."""
     first_date = db.session.scalar(
         sa.select(sa.func.min(PortfolioSnapshot.snapshot_date)).filter_by(customer_id=customer_id)
     )
-    chart = build_chart(chart_range, first_date, lambda day: select_last_value(customer_id, day))
-    value = value_holdings(customer_id).total.value
-    if chart.points or value:
-        chart.points[-1:] = [ChartPoint(date=get_business_date(), value=value)]
-    return chart
+    chart = build_chart(chart_range, first_date, lambda day: select_value_on(customer_id, day))
+    today, value = get_business_date(), value_holdings(customer_id).total.value
+    if first_date is None and not value:
+        return chart
+    earlier_points = [point for point in chart.points if point.date < today]
+    return ValueChart(points=[*earlier_points, ChartPoint(date=today, value=value)])

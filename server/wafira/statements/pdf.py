@@ -6,6 +6,7 @@ from pathlib import Path
 from threading import Lock
 from xml.sax.saxutils import escape
 
+from anyascii import anyascii
 from reportlab.lib.colors import HexColor
 from reportlab.lib.pagesizes import A4
 from reportlab.lib.styles import ParagraphStyle
@@ -26,6 +27,7 @@ from reportlab.platypus import (
 from wafira.clock import WIB, get_current_time
 from wafira.context import get_config
 from wafira.customers.models import Language
+from wafira.formatting import collapse_whitespace
 from wafira.money import format_rupiah
 from wafira.statements.service import Statement, StatementRow
 from wafira.statements.texts import get_texts
@@ -61,17 +63,13 @@ NAME = ParagraphStyle("name", fontName=BOLD_FONT.fontName, fontSize=12, leading=
 TITLE = ParagraphStyle("title", NAME, fontSize=20, leading=36, textColor=ACCENT)
 
 
-def to_printable_character(character: str) -> str:
-    """Fall back to the unaccented letter, then to "?", where the font has no glyph."""
-    for candidate in (character, unicodedata.normalize("NFKD", character)[0]):
-        if ord(candidate) in REGULAR_FONT.face.charToGlyph:
-            return candidate
-    return "?"
-
-
 def to_printable_text(text: str) -> str:
-    characters = unicodedata.normalize("NFC", " ".join(text.split()))
-    return "".join(map(to_printable_character, characters))
+    """Romanise each character for which the font has no glyph."""
+    characters = unicodedata.normalize("NFC", collapse_whitespace(text))
+    return "".join(
+        character if ord(character) in REGULAR_FONT.face.charToGlyph else anyascii(character)
+        for character in characters
+    )
 
 
 def create_paragraph(text: str, style: ParagraphStyle) -> Paragraph:

@@ -6,6 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from wafira.api.schemas import ApiModel, RequestModel, Rupiah
+from wafira.formatting import collapse_whitespace
 from wafira.ledger.details import TransactionDetails
 from wafira.transfers.banks import Bank
 
@@ -17,15 +18,15 @@ def normalize_account_number(text: str) -> str:
     return digits
 
 
-def collapse_whitespace(text: str | None) -> str | None:
-    return " ".join((text or "").split()) or None
+def normalize_optional_text(text: str | None) -> str | None:
+    return collapse_whitespace(text or "") or None
 
 
 BankCode = Annotated[str, Field(pattern=r"^[0-9]{3}$")]
 AnyBankAccountNumber = Annotated[
     str, Field(max_length=60), AfterValidator(normalize_account_number)
 ]
-OptionalLabel = Annotated[str | None, Field(max_length=50), AfterValidator(collapse_whitespace)]
+OptionalLabel = Annotated[str | None, Field(max_length=50), AfterValidator(normalize_optional_text)]
 
 
 class RecipientRequest(RequestModel):

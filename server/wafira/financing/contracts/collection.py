@@ -22,13 +22,13 @@ from wafira.financing.models import FinancingSchedule, InstalmentContract
 from wafira.financing.products import PRODUCT_NAMES
 from wafira.formatting import format_date
 from wafira.jobs import process_rows
-from wafira.ledger.accounts import check_account_active, get_account
-from wafira.ledger.models import AccountStatus, AccountType, Direction, TransactionType
+from wafira.ledger.accounts import get_account
+from wafira.ledger.models import AccountStatus, Direction, TransactionType
 from wafira.ledger.posting import TransactionDraft, record_transactions
 from wafira.money import format_rupiah
 from wafira.notifications.models import NotificationCategory
 from wafira.notifications.service import AppLink, notify_customer
-from wafira.payments.errors import AccountNotAllowedError
+from wafira.payments.scheduled_debits import get_source_account
 
 ONE_DAY = timedelta(days=1)
 
@@ -49,11 +49,7 @@ def start_automatic_debit(
     verify_pin(customer, request.pin)
     with keep_pin_reset_on_refusal(customer):
         contract = get_active_contract(customer_id, contract_id)
-        account = get_account(customer_id, request.account_id)
-        check_account_active(account.status)
-        if account.type is not AccountType.SAVINGS:
-            raise AccountNotAllowedError(f"A {account.type} account cannot pay instalments")
-        contract.debit_account_id = account.id
+        contract.debit_account_id = get_source_account(customer_id, request.account_id).id
         contract.next_debit_date = contract.next_due_date
         publish_financing_change(customer_id)
 

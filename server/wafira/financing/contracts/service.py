@@ -1,6 +1,5 @@
 """An instalment contract's state. Functions that change it run under the customer lock."""
 
-from datetime import timedelta
 from decimal import Decimal
 from uuid import UUID
 
@@ -31,8 +30,7 @@ from wafira.financing.transitions import cancel_pawn_of_plan
 from wafira.gold.holdings import add_gold
 from wafira.gold.models import GoldBucket
 from wafira.ledger.posting import Posting
-
-REMINDER_LEAD_TIME = timedelta(days=3)
+from wafira.notifications.reminders import REMINDER_LEAD_TIME
 
 
 def create_schedule(
