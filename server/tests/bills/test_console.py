@@ -61,3 +61,16 @@ def test_invalid_biller_is_refused(app, changes, expected_message):
 
 def test_reviewer_cannot_open_billers(app):
     assert StaffClient(app, "reviewer").get("/console/billers").status_code == 403
+
+
+@pytest.mark.parametrize(
+    ("city", "search", "is_listed"),
+    [("Garut", "garut senja", True), ("", "0812", True), ("Garut", "bogor", False)],
+)
+def test_console_searches_name_city_and_code(app, city, search, is_listed):
+    administrator = StaffClient(app)
+    administrator.post("/console/billers/new", **{**BILLER_FIELDS, "city": city})
+
+    page = administrator.get(f"/console/billers?search={search}").text
+
+    assert ("MTs Pelita Senja" in page) is is_listed

@@ -55,9 +55,21 @@ class NumberFormat(StrEnum):
 JsonList = Annotated[list[JsonObject], mapped_column(JSONB)]
 
 
+# What the console searches, in the form that PostgreSQL stores and Alembic compares.
+BILLER_SEARCH_TEXT = "((((name || ' ') || coalesce(city, '')) || ' ') || code)"
+
+
 class Biller(Base):
     __tablename__ = "billers"
-    __table_args__ = (sa.Index(None, "category", "name"),)
+    __table_args__ = (
+        sa.Index(None, "category", "name"),
+        sa.Index(
+            "ix_billers_search",
+            sa.literal_column(BILLER_SEARCH_TEXT).label("search_text"),
+            postgresql_ops={"search_text": "gin_trgm_ops"},
+            postgresql_using="gin",
+        ),
+    )
 
     id: Mapped[PrimaryKey]
     category: Mapped[BillerCategory]

@@ -3,7 +3,7 @@ from wtforms import BooleanField, Field, ValidationError
 from wtforms.validators import Regexp
 
 from wafira.bills.catalog import MAX_CODE_LENGTH, MIN_CODE_LENGTH, store_billers
-from wafira.bills.models import Biller, BillerCategory, NumberFormat
+from wafira.bills.models import BILLER_SEARCH_TEXT, Biller, BillerCategory, NumberFormat
 from wafira.console.forms import (
     ConsoleForm,
     LocalizedTextField,
@@ -81,6 +81,6 @@ RecordPages(
         Column("Fee", lambda biller: format_rupiah(biller.fee), is_numeric=True),
     ],
     order_by=[Biller.category, Biller.name],
-    search_column=sa.func.concat_ws(" ", Biller.name, Biller.city, Biller.code),
+    search_column=sa.literal_column(BILLER_SEARCH_TEXT, sa.Text),
     before_save=lambda biller: store_billers([biller]),
 ).register(PAGE)
