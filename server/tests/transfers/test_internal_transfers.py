@@ -88,3 +88,11 @@ def test_concurrent_payers_all_credit_one_account(create_customer, recipient):
 
     assert count_outcomes(run_concurrently(payments)) == {"OK": 12}
     assert recipient.get_balance() == 112_000
+
+
+def test_credit_that_fails_leaves_no_debit(customer, create_customer):
+    max_bigint = 2**63 - 1
+    quote = quote_internal_transfer(customer, create_customer(balance=max_bigint))
+
+    assert customer.pay_quote(quote).status_code == 500
+    assert (customer.get_balance(), customer.list_payments()) == (100_000, [])
