@@ -1,6 +1,7 @@
 """What must hold once every payment is settled. Each check needs an application context."""
 
 from collections import Counter
+from datetime import date
 from decimal import Decimal
 
 import sqlalchemy as sa
@@ -10,6 +11,7 @@ from wafira.financing.models import InstalmentContract, InstalmentContractStatus
 from wafira.gold.holdings import get_gold_holding
 from wafira.ledger.bank_balances import calculate_balances
 from wafira.ledger.models import Account, Direction, Transaction, TransactionStatus
+from wafira.ledger.monthly_totals import calculate_opening_balance
 from wafira.ledger.posting import INTERNAL_CLEARING
 from wafira.operations.reconciliation import reconcile_books
 from wafira.partners.snap import SnapMoney
@@ -53,6 +55,7 @@ def check_balances():
         expected_balances[item.account_id] += sign * item.amount - item.fee
     for account in db.session.scalars(sa.select(Account)):
         assert account.balance == expected_balances[account.id] >= 0, account.type
+        assert calculate_opening_balance(account.id, date(2100, 1, 1)) == account.balance
 
 
 def check_payments_match_quotes(simulation):

@@ -144,13 +144,8 @@ class LedgerEntry(Base):
     __table_args__ = (
         sa.CheckConstraint("(account_id IS NULL) <> (bank_account IS NULL)", name="one_account"),
         sa.CheckConstraint("(transaction_id IS NULL) <> (journal_id IS NULL)", name="one_cause"),
-        # With `amount`, a statement's opening balance is summed without reading the table.
         sa.Index(
-            None,
-            "account_id",
-            "created_at",
-            postgresql_include=["amount"],
-            postgresql_where=sa.text("account_id IS NOT NULL"),
+            None, "account_id", "created_at", postgresql_where=sa.text("account_id IS NOT NULL")
         ),
         {"info": APPEND_ONLY},
     )

@@ -2,7 +2,7 @@ from datetime import timedelta
 
 from wafira.feature import Feature
 from wafira.jobs import Job
-from wafira.ledger.bank_balances import store_balance_snapshot
+from wafira.ledger.snapshots import store_balance_snapshot
 from wafira.operations import metrics
 from wafira.operations.cleanup import delete_expired_rows
 from wafira.operations.document_cleanup import delete_unused_documents

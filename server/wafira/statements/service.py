@@ -18,6 +18,7 @@ from wafira.ledger.models import (
     TransactionStatus,
     TransactionType,
 )
+from wafira.ledger.monthly_totals import calculate_opening_balance
 
 MAX_MONTH_COUNT = 24
 MAX_ROW_COUNT = 5_000
@@ -61,15 +62,6 @@ def list_months(account: Account) -> list[date]:
     return [month for month in months if month >= opening_month]
 
 
-def calculate_balance_before(account: Account, instant: datetime) -> int:
-    """One query reads the balance and the later entries, so a concurrent payment cannot skew it."""
-    later_changes = sa.select(sa.func.coalesce(sa.func.sum(LedgerEntry.amount), 0)).where(
-        LedgerEntry.account_id == account.id, LedgerEntry.created_at >= instant
-    )
-    balance = sa.select(Account.balance - later_changes.scalar_subquery())
-    return int(db.session.execute(balance.where(Account.id == account.id)).scalar_one())
-
-
 def load_statement(account: Account, month: date) -> Statement:
     """Rows are ledger entries, so a returned payment has a second row, dated when it returned."""
     if month not in list_months(account):
@@ -88,7 +80,7 @@ def load_statement(account: Account, month: date) -> Statement:
     ).all()
     if len(entries) > MAX_ROW_COUNT:
         raise StatementTooLargeError(f"month has over {MAX_ROW_COUNT} entries")
-    opening_balance = balance = calculate_balance_before(account, get_day_start(month))
+    opening_balance = balance = calculate_opening_balance(account.id, month)
     rows = []
     for posted_at, change, transaction in entries:
         balance += change

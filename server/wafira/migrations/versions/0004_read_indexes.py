@@ -1,4 +1,4 @@
-"""Index opening balances, delayed payments and overdue pawns as their queries read them."""
+"""Index delayed payments and overdue pawns in their lists' order, and drop an unused index."""
 
 import sqlalchemy as sa
 from alembic import op
@@ -9,14 +9,6 @@ down_revision = "0003"
 
 def upgrade() -> None:
     op.drop_index("ix_ledger_entries_bank_account_created_at")
-    op.drop_index("ix_ledger_entries_account_id_created_at")
-    op.create_index(
-        "ix_ledger_entries_account_id_created_at",
-        "ledger_entries",
-        ["account_id", "created_at"],
-        postgresql_include=["amount"],
-        postgresql_where=sa.text("account_id IS NOT NULL"),
-    )
     op.drop_index("ix_transactions_next_check_at")
     op.create_index(
         "ix_transactions_pending",
