@@ -63,14 +63,24 @@ def has_finished_today(run: Callable[[], None]) -> bool:
 
 
 def process_rows(
-    id_column: InstrumentedAttribute[UUID], condition: sa.ColumnElement[bool], process_row: RowTask
+    id_column: InstrumentedAttribute[UUID],
+    condition: sa.ColumnElement[bool],
+    process_row: RowTask,
+    *,
+    due_column: InstrumentedAttribute[Any] | None = None,
 ) -> None:
     """Call `process_row` with each matching id, in its own transaction and in flat memory.
 
     `process_row` must lock and re-check its row, since another worker may have processed it.
     A row that raises is logged and left for the next run.
+
+    With `due_column`, an idle run reads only that column's index. Without it, statistics that
+    still count the last run's rows as due make the planner scan the table in id order.
     """
-    statement = sa.select(id_column).where(condition).order_by(id_column).limit(BATCH_SIZE)
+    matches = sa.select(id_column).where(condition)
+    if due_column is not None and not db.session.scalar(matches.order_by(due_column).limit(1)):
+        return
+    statement = matches.order_by(id_column).limit(BATCH_SIZE)
     row_ids = db.session.scalars(statement).all()
     while row_ids:
         for row_id in row_ids:

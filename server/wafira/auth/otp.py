@@ -116,4 +116,4 @@ def deliver_otp(otp_id: UUID) -> None:
 
 
 def deliver_due_otps() -> None:
-    process_rows(Otp.id, is_delivery_due(), deliver_otp)
+    process_rows(Otp.id, is_delivery_due(), deliver_otp, due_column=Otp.next_delivery_at)

@@ -128,4 +128,9 @@ def check_saved_number(saved_number_id: UUID) -> None:
 
 
 def send_bill_reminders() -> None:
-    process_rows(SavedBillNumber.id, is_check_due(), check_saved_number)
+    process_rows(
+        SavedBillNumber.id,
+        is_check_due(),
+        check_saved_number,
+        due_column=SavedBillNumber.next_check_at,
+    )

@@ -113,4 +113,9 @@ def pay_due_coupons(order_id: UUID) -> None:
 
 
 def pay_bond_coupons() -> None:
-    process_rows(BondOrder.id, BondOrder.next_coupon_date <= get_business_date(), pay_due_coupons)
+    process_rows(
+        BondOrder.id,
+        BondOrder.next_coupon_date <= get_business_date(),
+        pay_due_coupons,
+        due_column=BondOrder.next_coupon_date,
+    )

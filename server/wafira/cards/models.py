@@ -16,7 +16,13 @@ class Card(Base):
     __tablename__ = "cards"
     __table_args__ = (
         sa.Index(None, "sync_due_at", postgresql_where=sa.text("sync_due_at IS NOT NULL")),
-        sa.Index(None, "due_date", postgresql_where=sa.text("bill_amount > 0")),
+        sa.Index(
+            None,
+            "due_date",
+            postgresql_where=sa.text(
+                "bill_amount > 0 AND reminded_due_date IS DISTINCT FROM due_date"
+            ),
+        ),
     )
 
     id: Mapped[PrimaryKey]

@@ -39,4 +39,4 @@ def send_card_reminder(card_id: UUID) -> None:
 
 
 def send_card_reminders() -> None:
-    process_rows(Card.id, is_reminder_due(), send_card_reminder)
+    process_rows(Card.id, is_reminder_due(), send_card_reminder, due_column=Card.due_date)

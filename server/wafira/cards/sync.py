@@ -118,4 +118,4 @@ def sync_card(card_id: UUID) -> None:
 
 
 def sync_due_cards() -> None:
-    process_rows(Card.id, is_sync_due(), sync_card)
+    process_rows(Card.id, is_sync_due(), sync_card, due_column=Card.sync_due_at)

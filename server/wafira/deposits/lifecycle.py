@@ -116,4 +116,9 @@ def advance_deposit(deposit_id: UUID) -> None:
 
 
 def advance_deposits() -> None:
-    process_rows(Deposit.id, Deposit.next_profit_date <= get_business_date(), advance_deposit)
+    process_rows(
+        Deposit.id,
+        Deposit.next_profit_date <= get_business_date(),
+        advance_deposit,
+        due_column=Deposit.next_profit_date,
+    )

@@ -122,4 +122,4 @@ def run_hajj_plan(plan_id: UUID) -> None:
 
 
 def run_due_hajj_plans() -> None:
-    process_rows(HajjPlan.id, is_plan_due(), run_hajj_plan)
+    process_rows(HajjPlan.id, is_plan_due(), run_hajj_plan, due_column=HajjPlan.next_run)

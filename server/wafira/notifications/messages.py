@@ -62,4 +62,9 @@ def deliver_message(message_id: UUID) -> None:
 
 
 def deliver_due_messages() -> None:
-    process_rows(OutboundMessage.id, is_message_due(), deliver_message)
+    process_rows(
+        OutboundMessage.id,
+        is_message_due(),
+        deliver_message,
+        due_column=OutboundMessage.next_attempt_at,
+    )

@@ -12,7 +12,7 @@ from wafira.database import db
 from wafira.documents.models import KycDocument
 from wafira.documents.service import get_document_path
 from wafira.financing.models import FinancingApplication
-from wafira.jobs import process_rows
+from wafira.jobs import has_finished_today, process_rows
 from wafira.onboarding.models import OnboardingApplication
 from wafira.operations.cleanup import RETENTION
 
@@ -50,7 +50,12 @@ def delete_document_if_unused(document_id: UUID) -> None:
 
 
 def delete_unused_documents() -> None:
-    """A recovery that was never submitted goes first, since it can no longer be resumed."""
+    """A recovery that was never submitted goes first, since it can no longer be resumed.
+
+    The queries read both tables whole, so only the day's first complete run makes them.
+    """
+    if has_finished_today(delete_unused_documents):
+        return
     is_abandoned = (Recovery.status == RecoveryStatus.DRAFT) & (
         Recovery.created_at < get_current_time() - RETENTION
     )

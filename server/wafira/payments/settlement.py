@@ -164,4 +164,6 @@ def check_pending_payment(transaction_id: UUID) -> None:
 
 
 def check_pending_payments() -> None:
-    process_rows(Transaction.id, is_check_due(), check_pending_payment)
+    process_rows(
+        Transaction.id, is_check_due(), check_pending_payment, due_column=Transaction.created_at
+    )

@@ -153,4 +153,9 @@ def expire_financing_approvals() -> None:
     is_expired = (FinancingApplication.status == Status.APPROVED) & (
         FinancingApplication.accept_by <= get_current_time()
     )
-    process_rows(FinancingApplication.id, is_expired, expire_approval)
+    process_rows(
+        FinancingApplication.id,
+        is_expired,
+        expire_approval,
+        due_column=FinancingApplication.accept_by,
+    )

@@ -131,6 +131,7 @@ def debit_due_instalments() -> None:
         InstalmentContract.id,
         InstalmentContract.next_debit_date <= get_business_date(),
         debit_contract,
+        due_column=InstalmentContract.next_debit_date,
     )
 
 
@@ -167,4 +168,5 @@ def send_instalment_notices() -> None:
         InstalmentContract.id,
         InstalmentContract.next_notice_date <= get_business_date(),
         send_instalment_notice,
+        due_column=InstalmentContract.next_notice_date,
     )

@@ -84,7 +84,12 @@ def send_pawn_notice(pawn_id: UUID) -> None:
 
 
 def send_pawn_notices() -> None:
-    process_rows(Pawn.id, Pawn.next_notice_date <= get_business_date(), send_pawn_notice)
+    process_rows(
+        Pawn.id,
+        Pawn.next_notice_date <= get_business_date(),
+        send_pawn_notice,
+        due_column=Pawn.next_notice_date,
+    )
 
 
 def find_sale_notice_time(pawn: Pawn) -> datetime | None:
