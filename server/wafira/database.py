@@ -58,12 +58,3 @@ db = SQLAlchemy(metadata=Base.metadata, session_options={"expire_on_commit": Fal
 
 def to_sqlalchemy_url(database_url: str) -> sa.URL:
     return sa.make_url(database_url).set(drivername="postgresql+psycopg2")
-
-
-def execute_core(
-    statement: sa.Executable, parameters: Any = None
-) -> sa.CursorResult[*tuple[Any, ...]]:
-    """Run a prebuilt statement in the session's transaction, without the ORM's per-call cost."""
-    session = db.session()
-    session.flush()
-    return session.connection().execute(statement, parameters)

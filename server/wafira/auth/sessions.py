@@ -15,9 +15,10 @@ from wafira.auth.errors import SessionEndedError
 from wafira.auth.models import CustomerSession, SessionEndReason, SessionScope
 from wafira.clock import get_current_time
 from wafira.customers.models import Customer
-from wafira.database import db, execute_core
+from wafira.database import db
 from wafira.errors import UnauthenticatedError
 from wafira.live.events import publish_event
+from wafira.prepared_statement import PreparedStatement
 
 SESSION_LIFETIME = timedelta(days=90)
 # Bounds the writes that keep a session alive.
@@ -25,9 +26,11 @@ LAST_USE_RESOLUTION = timedelta(hours=1)
 SESSION_REVOKED_EVENT = "sessionRevoked"
 
 sessions = CustomerSession.__table__
-SELECT_SESSION = sa.select(
-    sessions.c.customer_id, sessions.c.scope, sessions.c.last_used_at, sessions.c.end_reason
-).where(sessions.c.id == sa.bindparam("session_id"))
+SELECT_SESSION = PreparedStatement(
+    sa.select(
+        sessions.c.customer_id, sessions.c.scope, sessions.c.last_used_at, sessions.c.end_reason
+    ).where(sessions.c.id == sa.bindparam("session_id"))
+)
 
 
 class ActiveSession(NamedTuple):
@@ -81,7 +84,7 @@ def read_session_id(token: str) -> UUID:
 
 def authenticate_token(token: str) -> ActiveSession:
     session_id = read_session_id(token)
-    row = execute_core(SELECT_SESSION, {"session_id": session_id}).one_or_none()
+    row = SELECT_SESSION.execute(session_id=session_id).one_or_none()
     now = get_current_time()
     if row is None or now - row.last_used_at >= SESSION_LIFETIME:
         raise SessionEndedError("Session has expired", reason=SessionEndReason.EXPIRED)

@@ -5,8 +5,20 @@ from enum import Enum
 from itertools import chain
 from urllib.parse import urlencode, urlsplit
 
-from flask import Blueprint, Response, abort, flash, redirect, render_template, request, url_for
+from flask import (
+    Blueprint,
+    Flask,
+    Request,
+    Response,
+    abort,
+    flash,
+    redirect,
+    render_template,
+    request,
+    url_for,
+)
 from flask.blueprints import BlueprintSetupState
+from flask.sessions import SecureCookieSession, SecureCookieSessionInterface
 from flask.typing import ResponseReturnValue
 from flask_wtf.csrf import generate_csrf
 from werkzeug.exceptions import (
@@ -42,6 +54,13 @@ blueprint = Blueprint(
 )
 
 
+class ConsoleSessionInterface(SecureCookieSessionInterface):
+    """Spares API requests the cost of a cookie that only the console uses."""
+
+    def open_session(self, app: Flask, request: Request) -> SecureCookieSession | None:
+        return super().open_session(app, request) if request.path.startswith(URL_PREFIX) else None
+
+
 def build_page_url(**changed_arguments: object) -> str:
     """Return the current URL with other query arguments; None removes one."""
     arguments = {**request.args.to_dict(), **changed_arguments}
@@ -52,6 +71,8 @@ def build_page_url(**changed_arguments: object) -> str:
 @blueprint.record_once
 def configure_app(state: BlueprintSetupState) -> None:
     app = state.app
+    assert isinstance(app, Flask)
+    app.session_interface = ConsoleSessionInterface()
     app.config.update(
         SESSION_COOKIE_NAME="console_session",
         SESSION_COOKIE_PATH=URL_PREFIX,

@@ -13,7 +13,7 @@ from wafira.customer_import.fields import is_marked_as_text
 from wafira.customer_import.reader import SourceRow, read_rows
 from wafira.customer_import.validation import RowError, parse_row
 from wafira.customers.models import Customer, KycStatus
-from wafira.database import db, execute_core, generate_id
+from wafira.database import db, generate_id
 from wafira.ledger.accounts import create_opening_balance
 from wafira.ledger.models import Account, AccountType
 from wafira.ledger.posting import record_transactions
@@ -56,7 +56,7 @@ def store_accounts(rows: Sequence[staging.AnyRow]) -> None:
         for row in filter(is_new_customer, rows)
     ]
     if customers:
-        execute_core(sa.insert(Customer), customers)
+        db.session.connection().execute(sa.insert(Customer), customers)
     accounts = [
         {
             "id": generate_id(),
@@ -67,7 +67,7 @@ def store_accounts(rows: Sequence[staging.AnyRow]) -> None:
         }
         for row in rows
     ]
-    execute_core(sa.insert(Account), accounts)
+    db.session.connection().execute(sa.insert(Account), accounts)
     opening_balances = [
         create_opening_balance(row.customer_id, account["id"], row.opening_balance)
         for row, account in zip(rows, accounts, strict=True)

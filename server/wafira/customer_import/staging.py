@@ -8,7 +8,7 @@ import sqlalchemy as sa
 from wafira.customer_import.fields import EXPORT_AS_TEXT
 from wafira.customer_import.validation import RowError
 from wafira.customers.models import Customer, KycStatus
-from wafira.database import JsonObject, db, execute_core
+from wafira.database import JsonObject, db
 from wafira.ledger.details import OpeningBalanceDetails
 from wafira.ledger.models import Account, Transaction
 
@@ -52,11 +52,11 @@ def create_staging_table() -> None:
 
 def stage_rows(rows: Sequence[JsonObject]) -> None:
     if rows:
-        execute_core(sa.insert(staged_rows), rows)
+        db.session.execute(sa.insert(staged_rows), rows)
 
 
 def stream_batches(statement: sa.Select[*tuple[Any, ...]]) -> Iterator[Sequence[AnyRow]]:
-    return execute_core(statement.execution_options(yield_per=BATCH_SIZE)).partitions()
+    return db.session.execute(statement.execution_options(yield_per=BATCH_SIZE)).partitions()
 
 
 def stream_errors(
@@ -71,7 +71,7 @@ def stream_errors(
 def find_rounded_national_ids() -> Iterator[RowError]:
     """A spreadsheet keeps 15 digits of a number, so every NIK in a numeric column ends in 0."""
     is_suspect = staged.nik.endswith("0") & ~staged.is_nik_marked_as_text
-    row_count, suspect_count = execute_core(
+    row_count, suspect_count = db.session.execute(
         sa.select(sa.func.count(), sa.func.count().filter(is_suspect)).select_from(staged_rows)
     ).one()
     if suspect_count * 2 > row_count:
@@ -101,7 +101,7 @@ def find_inconsistent_rows(key: str, column: str, template: str) -> Iterator[Row
 
 
 def find_errors_within_file() -> Iterator[RowError]:
-    execute_core(sa.text(f"ANALYZE {staged_rows.name}"))
+    db.session.execute(sa.text(f"ANALYZE {staged_rows.name}"))
     yield from find_rounded_national_ids()
     yield from find_inconsistent_rows("account_number", "row_number", "repeats row {}")
     yield from find_inconsistent_rows("phone", "nik", "belongs to another NIK in row {}")
@@ -115,7 +115,8 @@ def remove_imported_rows() -> int:
         Transaction.account_id == Account.id,
         Transaction.details["kind"].as_string() == OpeningBalanceDetails().kind,
     )
-    return execute_core(
+    connection = db.session.connection()
+    return connection.execute(
         sa.delete(staged_rows).where(
             Account.number == staged.account_number,
             Account.customer_id == Customer.id,

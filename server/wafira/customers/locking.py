@@ -7,7 +7,8 @@ from uuid import UUID
 import sqlalchemy as sa
 
 from wafira.customers.models import Customer
-from wafira.database import db, execute_core
+from wafira.database import db
+from wafira.prepared_statement import PreparedStatement
 
 
 class LockedCustomer(NamedTuple):
@@ -20,7 +21,7 @@ class LockedCustomer(NamedTuple):
 
 
 # FOR NO KEY UPDATE does not block the foreign-key checks of an incoming transfer.
-LOCK_CUSTOMER = (
+LOCK_CUSTOMER = PreparedStatement(
     sa.select(*(Customer.__table__.c[name] for name in LockedCustomer._fields))
     .where(Customer.__table__.c.id == sa.bindparam("customer_id"))
     .with_for_update(key_share=True)
@@ -29,7 +30,7 @@ LOCK_CUSTOMER = (
 
 def lock_customer(customer_id: UUID) -> LockedCustomer:
     """Lock until the transaction ends. Load the rows to be changed only after this call."""
-    return LockedCustomer(*execute_core(LOCK_CUSTOMER, {"customer_id": customer_id}).one())
+    return LockedCustomer(*LOCK_CUSTOMER.execute(customer_id=customer_id).one())
 
 
 def lock_customer_record(customer_id: UUID) -> Customer:

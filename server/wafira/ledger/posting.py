@@ -9,9 +9,10 @@ from typing import NamedTuple
 from uuid import UUID
 
 import sqlalchemy as sa
+from pydantic_core import to_json
 
 from wafira.clock import get_business_date, get_current_time
-from wafira.database import Base, JsonObject, db, execute_core, generate_id
+from wafira.database import JsonObject, db, generate_id
 from wafira.errors import ApiError
 from wafira.ledger.details import TransactionDetails
 from wafira.ledger.models import (
@@ -22,24 +23,40 @@ from wafira.ledger.models import (
     TransactionType,
     calculate_total,
 )
+from wafira.prepared_statement import PreparedStatement
 
 FEE_INCOME = "income:fees"
 # Joins the two transactions of a move between accounts of this bank; its balance stays zero.
 INTERNAL_CLEARING = "clearing:internal"
+# Its length divides 256, so a random byte picks each character equally often.
 REFERENCE_ALPHABET = "23456789ABCDEFGHJKLMNPQRSTUVWXYZ"
 
-INSERT_TRANSACTIONS = sa.insert(Base.metadata.tables["transactions"])
-INSERT_ENTRIES = sa.insert(Base.metadata.tables["ledger_entries"])
+TRANSACTION_COLUMNS = ", ".join(Transaction.__table__.c.keys())
+# The rows arrive as JSON, so one prepared statement stores any number of them.
+INSERT_ROWS = PreparedStatement(
+    sa.text(f"""
+        WITH new_transactions AS (
+            INSERT INTO transactions ({TRANSACTION_COLUMNS})
+            SELECT {TRANSACTION_COLUMNS}
+            FROM json_populate_recordset(NULL::transactions, :transactions)
+        )
+        INSERT INTO ledger_entries (created_at, transaction_id, account_id, bank_account, amount)
+        SELECT :created_at, transaction_id, account_id, bank_account, amount
+        FROM json_populate_recordset(NULL::ledger_entries, :entries)
+    """).columns()  # noqa: S608
+)
 # Locks the accounts in id order, which rules out deadlocks, and skips one that would overdraw.
-CHANGE_BALANCES = sa.text("""
-    UPDATE accounts SET balance = balance + locked.change
-    FROM (
-        SELECT id, change
-        FROM unnest(CAST(:account_ids AS uuid[]), CAST(:changes AS bigint[])) changes (id, change)
-        JOIN accounts USING (id) ORDER BY id FOR NO KEY UPDATE OF accounts
-    ) AS locked
-    WHERE accounts.id = locked.id AND balance + locked.change >= 0
-""")
+CHANGE_BALANCES = PreparedStatement(
+    sa.text("""
+        UPDATE accounts SET balance = balance + locked.change
+        FROM (
+            SELECT id, change
+            FROM unnest(CAST(:ids AS uuid[]), CAST(:changes AS bigint[])) changes (id, change)
+            JOIN accounts USING (id) ORDER BY id FOR NO KEY UPDATE OF accounts
+        ) AS locked
+        WHERE accounts.id = locked.id AND balance + locked.change >= 0
+    """).columns()
+)
 
 
 class InsufficientFundsError(ApiError):
@@ -53,7 +70,8 @@ class Posting(NamedTuple):
     amount: int
 
 
-class EntryDraft(NamedTuple):
+@dataclass
+class EntryDraft:
     transaction_id: UUID
     account_id: UUID | None
     bank_account: str | None
@@ -61,7 +79,8 @@ class EntryDraft(NamedTuple):
 
 
 def generate_reference() -> str:
-    suffix = "".join(secrets.SystemRandom().choices(REFERENCE_ALPHABET, k=10))
+    random_bytes = secrets.token_bytes(10)
+    suffix = "".join(REFERENCE_ALPHABET[byte % len(REFERENCE_ALPHABET)] for byte in random_bytes)
     return f"WF{get_business_date():%y%m%d}{suffix}"
 
 
@@ -107,28 +126,36 @@ def create_transaction_row(draft: TransactionDraft) -> JsonObject:
     row = {
         name: value for name, value in vars(draft).items() if name not in {"postings", "details"}
     }
-    return {**row, "meta": draft.details.model_dump(mode="json")}
+    return {**row, "meta": draft.details.model_dump(mode="json"), "check_count": 0}
 
 
-def post_entries(entries: Sequence[EntryDraft], created_at: datetime) -> None:
-    rows = [{**entry._asdict(), "created_at": created_at} for entry in entries if entry.amount]
-    if rows:
-        execute_core(INSERT_ENTRIES, rows)
+def change_balances(entries: Sequence[EntryDraft]) -> None:
     changes: Counter[UUID] = Counter()
     for entry in entries:
-        if entry.account_id and entry.amount:
+        if entry.account_id:
             changes[entry.account_id] += entry.amount
-    # Balances go last, so that a busy account's lock is held as briefly as possible.
-    parameters = {"account_ids": list(changes), "changes": list(changes.values())}
-    if execute_core(CHANGE_BALANCES, parameters).rowcount < len(changes):
+    result = CHANGE_BALANCES.execute(ids=list(changes), changes=list(changes.values()))
+    if result.rowcount < len(changes):
         raise InsufficientFundsError("Balance is below the total to debit")
+
+
+def post_entries(
+    entries: Sequence[EntryDraft], created_at: datetime, drafts: Sequence[TransactionDraft] = ()
+) -> None:
+    nonzero_entries = [entry for entry in entries if entry.amount]
+    INSERT_ROWS.execute(
+        transactions=to_json([create_transaction_row(draft) for draft in drafts]).decode(),
+        entries=to_json(nonzero_entries).decode(),
+        created_at=created_at,
+    )
+    # Balances go last, so that a busy account's lock is held as briefly as possible.
+    change_balances(nonzero_entries)
 
 
 def record_transactions(*drafts: TransactionDraft) -> None:
     """Store the transactions with their entries. After InsufficientFundsError, roll back."""
-    execute_core(INSERT_TRANSACTIONS, [create_transaction_row(draft) for draft in drafts])
     entries = [entry for draft in drafts for entry in create_entries(draft)]
-    post_entries(entries, drafts[0].created_at)
+    post_entries(entries, drafts[0].created_at, drafts)
 
 
 def reverse_entries(transaction: Transaction) -> None:

@@ -5,18 +5,17 @@ from uuid import UUID
 
 import sqlalchemy as sa
 
-from wafira.database import execute_core
+from wafira.database import db
 
 # Triggers send `transaction` and `notification` events on this channel too.
 CHANNEL = "live_events"
 EVERYONE_ROOM = "everyone"
 
-NOTIFY = sa.select(sa.func.pg_notify(CHANNEL, sa.bindparam("payload")))
-
 
 def publish_event(room: UUID | str, name: str, **data: str) -> None:
     """Send to a room: a customer's id, a session's id or `EVERYONE_ROOM`."""
-    execute_core(NOTIFY, {"payload": json.dumps({"room": str(room), "name": name, "data": data})})
+    payload = json.dumps({"room": str(room), "name": name, "data": data})
+    db.session.execute(sa.select(sa.func.pg_notify(CHANNEL, payload)))
 
 
 def publish_change(room: UUID | str, path_prefix: str) -> None:

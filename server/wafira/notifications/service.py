@@ -8,9 +8,10 @@ from pydantic import Field
 from wafira.api.schemas import ApiModel, LocalizedText
 from wafira.clock import get_current_time
 from wafira.customers.models import Customer
-from wafira.database import Base, db, execute_core, generate_id
+from wafira.database import Base, db, generate_id
 from wafira.notifications.messages import queue_message
 from wafira.notifications.models import Channel, MutedCategory, Notification, NotificationCategory
+from wafira.prepared_statement import PreparedStatement
 
 notifications = Base.metadata.tables[Notification.__tablename__]
 muted_categories = MutedCategory.__table__
@@ -19,8 +20,12 @@ IS_MUTED = sa.exists().where(
     muted_categories.c.customer_id == sa.bindparam("recipient_id"),
     muted_categories.c.category == sa.bindparam("mutable_category"),
 )
-INSERT_NOTIFICATION = sa.insert(notifications).values(
-    read_at=sa.case((IS_MUTED, sa.bindparam("now", type_=notifications.c.read_at.type)))
+READ_AT = sa.case((IS_MUTED, sa.cast(sa.bindparam("now"), notifications.c.read_at.type)))
+INSERT_NOTIFICATION = PreparedStatement(
+    sa.insert(notifications).values(
+        {column.name: sa.bindparam(column.name) for column in notifications.c}
+        | {"read_at": READ_AT}
+    )
 )
 
 
@@ -63,20 +68,17 @@ def notify_customer(
     notification_id, now = generate_id(), get_current_time()
     is_mandatory = is_urgent or category is NotificationCategory.SECURITY
     # The `notifications_publish` trigger pushes an unread one.
-    execute_core(
-        INSERT_NOTIFICATION,
-        {
-            "id": notification_id,
-            "created_at": now,
-            "customer_id": customer_id,
-            "category": category,
-            "title": title.model_dump(),
-            "body": body.model_dump(),
-            "link": link.model_dump() if link else None,
-            "recipient_id": customer_id,
-            "mutable_category": None if is_mandatory else category,
-            "now": now,
-        },
+    INSERT_NOTIFICATION.execute(
+        id=notification_id,
+        created_at=now,
+        customer_id=customer_id,
+        category=category,
+        title=title.model_dump(),
+        body=body.model_dump(),
+        link=link.model_dump() if link else None,
+        recipient_id=customer_id,
+        mutable_category=None if is_mandatory else category,
+        now=now,
     )
     if is_mandatory:
         queue_copies(notification_id, customer_id, title, copy_body or body)

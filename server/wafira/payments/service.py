@@ -9,7 +9,7 @@ from wafira.auth.pin import keep_pin_reset_on_refusal, verify_pin
 from wafira.clock import get_current_time
 from wafira.customers.locking import LockedCustomer, lock_customer
 from wafira.customers.records import get_own_record
-from wafira.database import db, execute_core, generate_id
+from wafira.database import db, generate_id
 from wafira.errors import NotFoundError
 from wafira.ledger.accounts import check_account_active
 from wafira.ledger.models import Account, Direction, Transaction, TransactionStatus
@@ -26,11 +26,12 @@ from wafira.payments.limits import check_security_cap
 from wafira.payments.models import Quote
 from wafira.payments.schemas import PaymentOutcomeResponse, PaymentRequest
 from wafira.payments.settlement import get_first_check_time, send_to_partner
+from wafira.prepared_statement import PreparedStatement
 
 quotes, accounts, transactions = Quote.__table__, Account.__table__, Transaction.__table__
 
 # The quote and the account, if both are the customer's, and whether the key or quote is used.
-SELECT_ORDER = (
+SELECT_ORDER = PreparedStatement(
     sa.select(
         quotes,
         accounts.c.type.label("account_type"),
@@ -127,14 +128,11 @@ def pay_quote(
     customer_id: UUID, idempotency_key: str, request: PaymentRequest
 ) -> TransactionResponse:
     customer = lock_customer(customer_id)
-    quote = execute_core(
-        SELECT_ORDER,
-        {
-            "customer_id": customer_id,
-            "idempotency_key": idempotency_key,
-            "quote_id": request.quote_id,
-            "account_id": request.account_id,
-        },
+    quote = SELECT_ORDER.execute(
+        customer_id=customer_id,
+        idempotency_key=idempotency_key,
+        quote_id=request.quote_id,
+        account_id=request.account_id,
     ).one_or_none()
     # An old quote is deleted, but a replay of its payment must still be answered.
     if quote is None or quote.is_key_used:

@@ -9,10 +9,11 @@ from sqlalchemy.dialects.postgresql import insert
 
 from wafira.context import get_config
 from wafira.customers.models import Customer
-from wafira.database import Base, db, execute_core
+from wafira.database import Base, db
 from wafira.ledger.models import Account, AccountStatus, AccountType
 from wafira.ledger.posting import generate_reference
 from wafira.partners import interbank
+from wafira.prepared_statement import PreparedStatement
 from wafira.rate_limits import RateLimit, enforce_rate_limit
 from wafira.transfers.banks import get_bank
 from wafira.transfers.errors import (
@@ -33,38 +34,37 @@ INQUIRY_REFUSALS = {(404, "11"): RecipientNotFoundError, (403, "18"): RecipientF
 accounts, customers = Account.__table__, Customer.__table__
 beneficiaries = Base.metadata.tables[Beneficiary.__tablename__]
 
-SELECT_ACCOUNT_HOLDER = (
-    sa.select(
-        accounts.c.id,
-        accounts.c.type,
-        accounts.c.status,
-        accounts.c.customer_id,
-        customers.c.full_name,
-    )
-    .join_from(accounts, customers)
-    .where(accounts.c.number == sa.bindparam("account_number"))
+SELECT_ACCOUNT_HOLDERS = sa.select(
+    accounts.c.id,
+    accounts.c.number,
+    accounts.c.type,
+    accounts.c.status,
+    accounts.c.customer_id,
+    customers.c.full_name,
+).join_from(accounts, customers)
+IS_RECIPIENT = accounts.c.number == sa.bindparam("account_number")
+SELECT_RECIPIENT = PreparedStatement(SELECT_ACCOUNT_HOLDERS.where(IS_RECIPIENT))
+SELECT_SENDER_AND_RECIPIENT = PreparedStatement(
+    SELECT_ACCOUNT_HOLDERS.where(IS_RECIPIENT | (accounts.c.id == sa.bindparam("account_id")))
 )
 IS_BENEFICIARY = sa.and_(
     beneficiaries.c.customer_id == sa.bindparam("payer_id"),
     beneficiaries.c.bank_code == sa.bindparam("recipient_bank_code"),
     beneficiaries.c.account_number == sa.bindparam("recipient_account_number"),
 )
-SELECT_BENEFICIARY_NAME = sa.select(beneficiaries.c.name).where(IS_BENEFICIARY)
-MARK_BENEFICIARY_PAID = sa.update(beneficiaries).where(IS_BENEFICIARY)
+SELECT_BENEFICIARY_NAME = PreparedStatement(sa.select(beneficiaries.c.name).where(IS_BENEFICIARY))
 
 
 class AccountHolder(NamedTuple):
     account_id: UUID
+    account_number: str
     account_type: AccountType
     status: AccountStatus
     customer_id: UUID
     name: str
 
 
-def get_account_holder(account_number: str, payer_id: UUID | None) -> AccountHolder:
-    """Return an account of this bank that `payer_id` may credit (None: another bank)."""
-    row = execute_core(SELECT_ACCOUNT_HOLDER, {"account_number": account_number}).one_or_none()
-    holder = row and AccountHolder(*row)
+def check_recipient(holder: AccountHolder | None, payer_id: UUID | None) -> AccountHolder:
     if not holder or not (
         holder.account_type is AccountType.SAVINGS
         or (holder.account_type is AccountType.HAJJ_SAVINGS and holder.customer_id == payer_id)
@@ -75,6 +75,23 @@ def get_account_holder(account_number: str, payer_id: UUID | None) -> AccountHol
     if holder.status is AccountStatus.CLOSED:
         raise RecipientClosedError("Recipient account is closed")
     return holder
+
+
+def get_account_holder(account_number: str, payer_id: UUID | None) -> AccountHolder:
+    """Return an account of this bank that `payer_id` may credit (None: another bank)."""
+    row = SELECT_RECIPIENT.execute(account_number=account_number).one_or_none()
+    return check_recipient(AccountHolder(*row) if row else None, payer_id)
+
+
+def get_sender_and_recipient(
+    account_id: UUID, account_number: str
+) -> tuple[AccountHolder, AccountHolder]:
+    """Return the holders of `account_id` and of `account_number`, which the first may credit."""
+    rows = SELECT_SENDER_AND_RECIPIENT.execute(account_id=account_id, account_number=account_number)
+    holders = [AccountHolder(*row) for row in rows.all()]
+    sender = next(item for item in holders if item.account_id == account_id)
+    recipient = next((item for item in holders if item.account_number == account_number), None)
+    return sender, check_recipient(recipient, sender.customer_id)
 
 
 def fetch_external_name(bank_code: str, account_number: str) -> str:
@@ -125,7 +142,7 @@ def look_up_recipient(
     """Only an account that the customer has not checked before counts towards the rate limit."""
     bank, account_number = get_bank(request.bank_code), request.account_number
     key = create_beneficiary_key(customer_id, bank.code, account_number)
-    stored_name = execute_core(SELECT_BENEFICIARY_NAME, key).scalar()
+    stored_name = SELECT_BENEFICIARY_NAME.execute(**key).scalar()
     if stored_name is None:
         enforce_rate_limit(NEW_RECIPIENT_LIMIT, customer_id)
         db.session.commit()
