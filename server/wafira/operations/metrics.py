@@ -29,13 +29,13 @@ def measure_recent_payments() -> GaugeMetricFamily:
     gauge = GaugeMetricFamily(
         "wafira_recent_payments", "Payments of the last 5 minutes", labels=["type", "status"]
     )
+    # A WHERE on `quote_id` would let the planner read that column's whole index.
+    payment_count = sa.func.count(Transaction.quote_id)
     for transaction_type, status, count in db.session.execute(
-        sa.select(Transaction.type, Transaction.status, sa.func.count())
-        .where(
-            Transaction.created_at >= get_current_time() - RECENT_WINDOW,
-            Transaction.quote_id.is_not(None),
-        )
+        sa.select(Transaction.type, Transaction.status, payment_count)
+        .where(Transaction.created_at >= get_current_time() - RECENT_WINDOW)
         .group_by(Transaction.type, Transaction.status)
+        .having(payment_count > 0)
     ):
         gauge.add_metric([transaction_type, status], count)
     return gauge
