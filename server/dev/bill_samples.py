@@ -12,6 +12,7 @@ SCHOOL_CODE = "9101"
 UNIVERSITY_CODE = "9102"
 BOARDING_SCHOOL_CODE = "9103"
 UNAVAILABLE_SCHOOL_CODE = "9104"
+LONG_NAME_SCHOOL_CODE = "9105"
 TOKEN_CODE = "2001"
 GOPAY_CODE = "3001"
 
@@ -66,6 +67,13 @@ SAMPLE_BILLERS: dict[str, tuple[BillerCategory, str, str | None, int]] = {
     UNIVERSITY_CODE: (BillerCategory.EDUCATION, "Universitas Bahtera Ilmu", "Bandung", 3_000),
     BOARDING_SCHOOL_CODE: (BillerCategory.EDUCATION, "Pesantren Al-Ma'wa Lestari", "Bogor", 0),
     UNAVAILABLE_SCHOOL_CODE: (BillerCategory.EDUCATION, "SD Tunas Embun Pagi", "Bekasi", 2_000),
+    LONG_NAME_SCHOOL_CODE: (
+        BillerCategory.EDUCATION,
+        "Yayasan Pendidikan Islam Terpadu Sekolah Tinggi Ilmu Kesehatan dan Kedokteran "
+        "Mutiara Cendekia Utama",
+        "Kabupaten Penukal Abab Lematang Ilir",
+        10_000,
+    ),
     TOKEN_CODE: (BillerCategory.ELECTRICITY_TOKEN, "PLN Prabayar", None, 2_500),
     "2002": (BillerCategory.ELECTRICITY_BILL, "PLN Pascabayar", None, 2_500),
     GOPAY_CODE: (BillerCategory.EWALLET, "GoPay", None, 1_000),
@@ -192,6 +200,22 @@ def create_school_accounts(today: date) -> dict[tuple[str, str], SampleAccount]:
                 ),
             ],
             [(("Programme", "Program studi"), "S1 Teknik Sipil"), (("Intake", "Angkatan"), "2024")],
+        ),
+        (LONG_NAME_SCHOOL_CODE, UNIVERSITY_STUDENT_NUMBER): SampleAccount(
+            "Muhammad Abdurrahman Fathurrahman Zulkarnain Wirakusumah Sastrawinata",
+            [
+                SampleBill(
+                    "SPI-2024-KEDOKTERAN-INTERNASIONAL-000001",
+                    ("Institutional development fee", "Sumbangan pengembangan institusi"),
+                    1_250_000_000,
+                    "Tahun akademik pertama",
+                    due_date,
+                    "I",
+                    125_000_000,
+                    [(("Teaching hospital", "Rumah sakit pendidikan"), 1_250_000_000)],
+                )
+            ],
+            [(("Programme", "Program studi"), "S1 Pendidikan Dokter Kelas Internasional")],
         ),
         (BOARDING_SCHOOL_CODE, "00731"): SampleAccount(
             "Yusuf Maulana",

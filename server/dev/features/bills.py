@@ -39,6 +39,7 @@ SCHOOL_SAMPLES = {
     "Part-payment with components": samples.UNIVERSITY_CODE + samples.UNIVERSITY_STUDENT_NUMBER,
     "Minimum, maximum and open amounts": samples.BOARDING_SCHOOL_CODE + "00731",
     "24 open bills": samples.BOARDING_SCHOOL_CODE + "00732",
+    "Long names and amounts": samples.LONG_NAME_SCHOOL_CODE + samples.UNIVERSITY_STUDENT_NUMBER,
     "Student not found": samples.SCHOOL_CODE + "0029999",
     "Nothing due": samples.SCHOOL_CODE + "0024200",
     "Bills already paid": samples.SCHOOL_CODE + "0024300",

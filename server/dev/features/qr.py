@@ -69,6 +69,12 @@ def list_samples() -> list[Sample]:
         "Percentage fee": create_qris_payload(
             "Resto Saung Asri", "Bogor", extra_fields={"55": "03", "57": "5"}
         ),
+        "Long names": create_qris_payload(
+            "PT RUMAH MAKAN PADANG SEDERHANA MINANG SAIYO "
+            "CABANG BANDARA SOEKARNO HATTA TERMINAL 3 KEBERANGKATAN",
+            "KABUPATEN PENUKAL ABAB LEMATANG ILIR",
+            amount=10_000_000,
+        ),
         "Over the limit": create_qris_payload(amount=12_000_000),
         "Expired": create_qris_payload(amount=40_000, bill_number="EXPIRED"),
         "Already paid": create_qris_payload(amount=40_000, bill_number="PAID"),

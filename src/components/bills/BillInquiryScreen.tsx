@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/types';
 import { hasErrorCode } from '../../services/api';
 import { Column, QueryView, Skeleton } from '../common';
@@ -38,9 +39,10 @@ function OrderForm(props: OrderFormProps) {
 }
 
 function InquiryStatus({ order }: { order: BillOrder }) {
+  const { t } = useTranslation();
   const refusalCode = findRefusalCode(order.inquiryQuery.error);
   const skeleton = (
-    <Column gap="md" role="progressbar">
+    <Column gap="md" role="progressbar" aria-label={t('common.loading')}>
       <Skeleton width={140} height={18} />
       <Skeleton height={72} />
       <Skeleton height={72} />

@@ -67,7 +67,7 @@ export const payment = {
       en: 'This payment never reached the bank. No money has left your account.',
       id: 'Transaksi ini tidak sampai ke bank. Saldo Anda tidak terpotong.',
     },
-    notPaidTitle: { en: 'Not paid', id: 'Belum dibayar' },
+    notPaidTitle: { en: 'Not paid', id: 'Tidak terkirim' },
   },
   receipt: {
     title: { en: 'Receipt', id: 'Bukti transaksi' },
@@ -108,7 +108,7 @@ export const payment = {
     },
     SECURITY_HOLD: {
       en: 'After a security change, you can do this from {{endsAt, instant}}.',
-      id: 'Setelah perubahan keamanan, ini baru bisa dilakukan mulai {{endsAt, instant}}.',
+      id: 'Karena ada perubahan keamanan, layanan ini baru bisa dipakai mulai {{endsAt, instant}}.',
     },
     AMOUNT_BELOW_MINIMUM: {
       en: 'The minimum is {{minimum, rupiah}}.',
