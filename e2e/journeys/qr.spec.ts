@@ -95,3 +95,18 @@ test('a saved image is paid without the camera, once it shows one code', async (
 
   expect(await bank.getBalance(customer)).toBe(75_000);
 });
+
+test('a payment that is short of money continues after money is added', async ({ phone, bank }) => {
+  const customer = await bank.createCustomer({ balance: 1_000 });
+  await phone.launch(customer);
+  await scanSample(phone, bank, 'Fixed amount');
+  await phone.expectText('Rp24.000 short');
+
+  await phone.tap('Add money');
+  await phone.expectText('From another bank');
+  await bank.callApi('/dev/transfers/incoming', {}, customer);
+  await phone.tap('Back');
+  await phone.confirmPayment(customer);
+
+  expect(await bank.getBalance(customer)).toBe(476_000);
+});

@@ -64,6 +64,12 @@ test('Profile, its pages and the freeze link', async ({ phone, bank }) => {
     await phone.tap('Back');
   }
   await phone.capture('profile/profile-end');
+  await phone.tap('Licences and credits');
+  await phone.tap('Plus Jakarta Sans');
+  await phone.expectText('PERMISSION & CONDITIONS');
+  await phone.capture('profile/licence-text');
+  await phone.launch();
+  await phone.tap('Profile');
 
   await phone.tap('Change PIN');
   await phone.capture('profile/change-pin');

@@ -1,4 +1,4 @@
-import { test, type Bank } from '../support';
+import { test, type Bank, type Phone } from '../support';
 import { openSchoolBills } from '../support/bills';
 import { scanSample } from '../support/qr';
 
@@ -9,6 +9,11 @@ const RECIPIENT_NAME =
   'MUHAMMAD ABDURRAHMAN WAHIDDUDDIN FATHURRAHMAN ZULKARNAIN WIRAKUSUMAH SASTRAWINATA MANGKUBUMI SIREGAR';
 const NOTE = 'Pelunasan biaya renovasi rumah dan perabotan dapur';
 const NICKNAME = 'Paman Abdurrahman kontraktor rumah di Banjarnegara';
+
+async function scrollToText(phone: Phone, text: string | RegExp) {
+  await phone.page.setViewportSize({ width: 320, height: 640 });
+  await phone.findText(text).evaluate((element) => element.scrollIntoView({ block: 'center' }));
+}
 
 function createWealthyCustomer(bank: Bank) {
   return bank.createCustomer({
@@ -33,7 +38,7 @@ test('Home, History and Profile with the longest name and balance', async ({ pho
   await phone.tap('Done');
   await phone.tap('Profile');
   await phone.capture('long/profile');
-  await phone.findText('Change e-mail').scrollIntoViewIfNeeded();
+  await scrollToText(phone, 'Change e-mail');
   await phone.capture('long/profile-contacts');
   await phone.tap('Personal data');
   await phone.expectText('Perumahan Griya');
@@ -91,7 +96,7 @@ test('a merchant and a school with the longest names and amounts', async ({ phon
   await openSchoolBills(phone, bank, 'Long names and amounts');
   await phone.expectText('1 open bill');
   await phone.capture('long/school-bills');
-  await phone.findText('Teaching hospital').scrollIntoViewIfNeeded();
+  await scrollToText(phone, 'Teaching hospital');
   await phone.capture('long/school-bill');
   await phone.tap('Save');
   await phone.expectText('Due-date reminder');
@@ -100,7 +105,7 @@ test('a merchant and a school with the longest names and amounts', async ({ phon
   await phone.expectText('Pay Rp1.250.010.000');
   await phone.capture('long/school-confirmation');
   await phone.confirmPayment(customer);
-  await phone.findText('Virtual account').scrollIntoViewIfNeeded();
+  await scrollToText(phone, 'Virtual account');
   await phone.capture('long/school-receipt');
   await phone.tap('Done');
 
@@ -109,6 +114,6 @@ test('a merchant and a school with the longest names and amounts', async ({ phon
   await phone.capture('long/history');
   await phone.tap('Back');
   await phone.tap('Bills');
-  await phone.findText(/^Muhammad/).scrollIntoViewIfNeeded();
+  await scrollToText(phone, /^Muhammad/);
   await phone.capture('long/saved-numbers');
 });

@@ -180,7 +180,7 @@ def create_school_accounts(today: date) -> dict[tuple[str, str], SampleAccount]:
             [
                 SampleBill(
                     "UKT5",
-                    ("Semester fee", "UKT"),
+                    ("Tuition", "UKT"),
                     7_500_000,
                     "Semester 5",
                     today + timedelta(days=20),

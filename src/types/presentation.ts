@@ -9,6 +9,8 @@ export interface DetailItem {
   label: string;
   value: string;
   color?: ColorName;
+  /** Indents a part of the row above. */
+  isNested?: boolean;
 }
 
 export interface Contract {

@@ -13,15 +13,7 @@ import {
   VerificationSteps,
   type Verification,
 } from '../auth';
-import {
-  Button,
-  ErrorNotice,
-  FormTextField,
-  Introduction,
-  PinSheet,
-  Screen,
-  showToast,
-} from '../common';
+import { Button, FormTextField, Introduction, PinSheet, Screen, showToast } from '../common';
 import { SecurityCapNotice } from './components/SecurityCapNotice';
 
 const CONTACT_FORMATTERS = { phone: formatPhoneNumber, email: String };
@@ -80,6 +72,7 @@ export function ChangeContactScreen({ navigation, route }: RootScreenProps<'Chan
   return (
     <Screen
       title={title}
+      error={complete.error ?? (isPinError(start.error) ? null : start.error)}
       footer={
         <Button
           label={t('common.continue')}
@@ -99,7 +92,6 @@ export function ChangeContactScreen({ navigation, route }: RootScreenProps<'Chan
         name="value"
         onSubmitEditing={() => handleContinue()}
       />
-      <ErrorNotice error={complete.error ?? (isPinError(start.error) ? null : start.error)} />
       <SecurityCapNotice />
       {valueAwaitingPin && (
         <PinSheet

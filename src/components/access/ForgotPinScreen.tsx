@@ -12,7 +12,7 @@ import {
   useDeviceIdentity,
   type Verification,
 } from '../auth';
-import { Button, ErrorNotice, FormTextField, Introduction, Screen } from '../common';
+import { Button, FormTextField, Introduction, Screen } from '../common';
 import { PIN_RESET_STEP_COUNT, PinResetSteps } from './components/PinResetSteps';
 import { SecurityCapNotice } from './components/SecurityCapNotice';
 
@@ -44,6 +44,7 @@ export function ForgotPinScreen() {
     <Screen
       title={t('access.forgotPin')}
       step={{ number: 1, count: PIN_RESET_STEP_COUNT }}
+      error={start.error}
       footer={
         <Button
           label={t('auth.sendCode')}
@@ -62,7 +63,6 @@ export function ForgotPinScreen() {
         />
       )}
       <SecurityCapNotice />
-      <ErrorNotice error={start.error} />
       <LostContactLink />
     </Screen>
   );

@@ -46,18 +46,19 @@ function UnlockOptions({ device }: { device: ReturnType<typeof useDeviceUnlock> 
   const offlineAction = !isOnline && (deviceAction || publicAction);
   const offlineText = t(deviceAction ? 'access.lock.offlineWithDevice' : 'access.lock.offline');
 
+  const publicLinkButton = publicAction && publicAction !== offlineAction && (
+    <Button variant="quiet" {...publicAction} />
+  );
   const footer = (
     <>
       {offlineAction && <Button {...offlineAction} />}
-      <Row justify="space-between" style={styles.links}>
+      <Row justify={publicLinkButton ? 'space-between' : 'center'} style={styles.links}>
         <Button
           variant="quiet"
           label={t('profile.signOut')}
           onPress={() => setIsSigningOut(true)}
         />
-        {publicAction && publicAction !== offlineAction && (
-          <Button variant="quiet" {...publicAction} />
-        )}
+        {publicLinkButton}
       </Row>
     </>
   );

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api, type Schemas } from '../../services/api';
-import { Button, ErrorNotice, FormDateField, FormTextField, Introduction, Screen } from '../common';
+import { Button, FormDateField, FormTextField, Introduction, Screen } from '../common';
 import { SessionSteps } from './components/SessionSteps';
 import type { Verification } from './components/types';
 import { useDeviceIdentity } from './hooks/useDeviceIdentity';
@@ -42,6 +42,7 @@ export function ActivationScreen() {
     <Screen
       title={title}
       step={{ number: 1, count: 3 }}
+      error={start.error}
       footer={
         <Button
           label={t('common.continue')}
@@ -59,7 +60,6 @@ export function ActivationScreen() {
         {...fieldProps.birthDate}
         onSubmitEditing={() => handleContinue()}
       />
-      <ErrorNotice error={start.error} />
     </Screen>
   );
 }

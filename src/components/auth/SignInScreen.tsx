@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { Button, ErrorNotice, FormTextField, Introduction, Screen } from '../common';
+import { Button, FormTextField, Introduction, Screen } from '../common';
 import { LostContactLink } from './components/LostContactLink';
 import { SessionSteps } from './components/SessionSteps';
 import type { Verification } from './components/types';
@@ -41,6 +41,7 @@ export function SignInScreen() {
     <Screen
       title={title}
       step={{ number: 1, count: 3 }}
+      error={start.error}
       footer={
         <Button
           label={t('auth.sendCode')}
@@ -57,7 +58,6 @@ export function SignInScreen() {
         autoFocus
         onSubmitEditing={() => handleSend()}
       />
-      <ErrorNotice error={start.error} />
       <LostContactLink />
     </Screen>
   );

@@ -11,7 +11,6 @@ import {
   Button,
   Card,
   ConfirmSheet,
-  ErrorNotice,
   FormTextField,
   ListRow,
   QueryScreen,
@@ -96,6 +95,7 @@ function SavedNumberForm({
   return (
     <Screen
       title={t(savedNumber ? 'bills.saved.editTitle' : 'bills.saved.newTitle')}
+      error={saving.error}
       footer={
         <Button
           label={t('common.save')}
@@ -137,7 +137,6 @@ function SavedNumberForm({
           />
         </Card>
       )}
-      <ErrorNotice error={saving.error} />
       {savedNumber && (
         <Button
           variant="destructive"

@@ -8,8 +8,6 @@ import { CATEGORY_STYLES } from './utils/categories';
 import { formatCustomerNumber } from './utils/customerNumbers';
 import { getItemTitle } from './utils/describeItems';
 
-const SUB_ROW_INDENT = '\u00a0'.repeat(4);
-
 function presentOrder(
   {
     biller,
@@ -41,7 +39,7 @@ function createSubRow(
   amount: number,
   color: DetailItem['color'] = 'textMuted'
 ): DetailItem {
-  return { label: SUB_ROW_INDENT + label, value: formatRupiah(amount), color };
+  return { label, value: formatRupiah(amount), color, isNested: true };
 }
 
 function listItemRows(

@@ -10,12 +10,18 @@ export interface ChoiceProps<Value> {
   onChange: (value: Value) => void;
 }
 
+interface ChipGroupProps<Value> extends ChoiceProps<Value> {
+  /** Lays the chips out in three equal columns, where their labels allow. */
+  isGrid?: boolean;
+}
+
 /** One choice among a few short options, wrapping onto more lines. */
 export function ChipGroup<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>) {
+  isGrid,
+}: ChipGroupProps<Value>) {
   const { colors } = useTheme();
   return (
     <Row gap="sm" role="radiogroup" style={styles.group}>
@@ -25,7 +31,11 @@ export function ChipGroup<Value extends string | number>({
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={[styles.chip, getChoiceStyle(colors, option.value === value)]}
+          style={[
+            styles.chip,
+            isGrid && styles.cell,
+            getChoiceStyle(colors, option.value === value),
+          ]}
         >
           <Text variant="label" color={option.value === value ? 'accent' : 'textSecondary'}>
             {option.label}
@@ -38,6 +48,7 @@ export function ChipGroup<Value extends string | number>({
 
 const styles = StyleSheet.create({
   group: { flexWrap: 'wrap' },
+  cell: { minWidth: '31%', paddingHorizontal: 2 },
   chip: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
-import { MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
+import { applyOpacity, MIN_TOUCH_SIZE, spacing, useTheme } from '../../theme';
 import type { ChoiceProps } from './ChipGroup';
 import { Icon } from './Icon';
 import { ListRow, type ListRowProps } from './ListRow';
@@ -56,6 +56,10 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps & { la
       onValueChange={onChange}
       disabled={isDisabled}
       color={colors.accent}
+      trackColor={{
+        false: applyOpacity(colors.textMuted, 0.35),
+        true: applyOpacity(colors.accent, 0.55),
+      }}
     />
   );
 }

@@ -1,15 +1,16 @@
 import { StyleSheet } from 'react-native';
+import { spacing } from '../../theme';
 import type { DetailItem } from '../../types/presentation';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
-/** Label and value rows, as on a receipt. */
+/** Label and value rows, as on a receipt. A value too long for its label's line moves below it. */
 export function DetailList({ items }: { items: DetailItem[] }) {
   return (
     <Column gap="sm">
-      {items.map(({ label, value, color }, index) => (
-        <Row key={index} align="flex-start" justify="space-between">
-          <Text color="textMuted" style={styles.label}>
+      {items.map(({ label, value, color, isNested }, index) => (
+        <Row key={index} align="flex-start" justify="flex-end" style={styles.row}>
+          <Text color="textMuted" style={[styles.label, isNested && styles.nested]}>
             {label}
           </Text>
           <Text variant="label" color={color} align="right" style={styles.value}>
@@ -21,4 +22,9 @@ export function DetailList({ items }: { items: DetailItem[] }) {
   );
 }
 
-const styles = StyleSheet.create({ label: { flex: 1 }, value: { maxWidth: '66%' } });
+const styles = StyleSheet.create({
+  row: { flexWrap: 'wrap', rowGap: 0 },
+  label: { flexGrow: 1, flexBasis: '32%' },
+  nested: { paddingLeft: spacing.md },
+  value: { maxWidth: '100%' },
+});

@@ -41,6 +41,7 @@ export function FormAmountField<Values extends FieldValues, Output>({
       />
       {presets && (
         <ChipGroup
+          isGrid
           options={presets.map((value) => ({ value, label: formatRupiah(value) }))}
           value={parseRupiah(field.value)}
           onChange={(value) => field.onChangeText(groupThousands(value))}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing, type ColorName, type Tone } from '../../theme';
 import type { IconName } from '../../types/icon';
 import { Icon, IconBadge } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,6 +11,7 @@ export interface ListRowProps {
   title: string;
   subtitle?: string;
   subtitleColor?: ColorName;
+  subtitleLineCount?: number;
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon. */
@@ -28,21 +29,27 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {props.leading ?? (icon && <IconBadge name={icon} tone={props.tone} />)}
-      <Column isFlexible>
-        <Text variant="rowTitle" numberOfLines={2}>
-          {title}
-        </Text>
-        {!!subtitle && (
-          <Text variant="caption" color={props.subtitleColor ?? 'textMuted'}>
-            {subtitle}
+      <Row isFlexible style={styles.texts}>
+        <Column style={styles.description}>
+          <Text variant="rowTitle" numberOfLines={2}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text
+              variant="caption"
+              color={props.subtitleColor ?? 'textMuted'}
+              numberOfLines={props.subtitleLineCount}
+            >
+              {subtitle}
+            </Text>
+          )}
+        </Column>
+        {!!value && (
+          <Text variant="label" color={props.valueColor} isTabular style={styles.value}>
+            {value}
           </Text>
         )}
-      </Column>
-      {!!value && (
-        <Text variant="label" color={props.valueColor} align="right" isTabular style={styles.value}>
-          {value}
-        </Text>
-      )}
+      </Row>
       {trailing ?? (onPress && !value && <Icon name="chevron-right" size={20} color="textMuted" />)}
     </>
   );
@@ -63,5 +70,8 @@ const styles = StyleSheet.create({
     minHeight: 58,
     paddingVertical: 9,
   },
-  value: { maxWidth: '52%' },
+  // A value that would leave the description less than its basis moves below it.
+  texts: { flexWrap: 'wrap', rowGap: 0 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
+  value: { maxWidth: '100%' },
 });

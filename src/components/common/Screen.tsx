@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { spacing, useTheme } from '../../theme';
 import { Column } from './Layout';
+import { ErrorNotice } from './Notice';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useRefreshControl } from './useRefreshControl';
@@ -12,6 +13,8 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
   layout?: 'scroll' | 'fill';
   /** The primary button, kept above the keyboard. */
   footer?: ReactNode;
+  /** The error of the footer's action. It shows above the footer, so that it is never out of view. */
+  error?: unknown;
   /** Drawn behind everything, under the status bar too. */
   backdrop?: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -19,7 +22,16 @@ interface ScreenProps extends Partial<ScreenHeaderProps> {
 }
 
 export function Screen(props: ScreenProps) {
-  const { title, layout = 'scroll', footer, backdrop, onRefresh, children, ...headerProps } = props;
+  const {
+    title,
+    layout = 'scroll',
+    footer,
+    error,
+    backdrop,
+    onRefresh,
+    children,
+    ...headerProps
+  } = props;
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const refreshControl = useRefreshControl(onRefresh);
@@ -49,6 +61,7 @@ export function Screen(props: ScreenProps) {
         )}
         {!!footer && (
           <Column gap="md" style={styles.footer}>
+            <ErrorNotice error={error} />
             {footer}
           </Column>
         )}

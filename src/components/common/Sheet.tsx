@@ -14,6 +14,7 @@ import { useBackHandler } from '../../hooks/useBackHandler';
 import { radii, spacing, useTheme } from '../../theme';
 import { Column } from './Layout';
 import { Text } from './Text';
+import { hideToast } from './Toast';
 
 interface SheetProps {
   title?: string;
@@ -44,6 +45,7 @@ function SheetHandle() {
 
 function PresentedSheet({ title, isBusy, onClose, children }: SheetProps) {
   const { t } = useTranslation();
+  const { isDark } = useTheme();
   const insets = useSafeAreaInsets();
   const modal = useRef<BottomSheetModal>(null);
   const isMounted = useRef(false);
@@ -52,6 +54,8 @@ function PresentedSheet({ title, isBusy, onClose, children }: SheetProps) {
   useEffect(() => {
     isMounted.current = true;
     Keyboard.dismiss();
+    // A toast would cover a cost or a PIN key.
+    hideToast();
     modal.current?.present();
     return () => {
       isMounted.current = false;
@@ -65,13 +69,13 @@ function PresentedSheet({ title, isBusy, onClose, children }: SheetProps) {
         {...backdropProps}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        opacity={0.7}
+        opacity={isDark ? 0.7 : 0.5}
         accessibilityLabel={t('common.sheet.dismiss')}
         accessibilityHint=""
         pressBehavior={isBusy ? 0 : 'close'}
       />
     ),
-    [isBusy, t]
+    [isBusy, isDark, t]
   );
 
   return (

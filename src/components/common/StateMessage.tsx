@@ -50,5 +50,5 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
 const styles = StyleSheet.create({
   container: { paddingVertical: spacing.xl },
   texts: { maxWidth: 330 },
-  action: { minWidth: 180, paddingHorizontal: spacing.xl },
+  action: { minWidth: 180, marginTop: spacing.xs, paddingHorizontal: spacing.xl },
 });

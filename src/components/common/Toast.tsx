@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { create } from 'zustand';
 import { useDevice } from '../../services/device';
-import { radii } from '../../theme';
+import { radii, spacing } from '../../theme';
 
 const TOAST_DURATION_MILLISECONDS = 3_000;
 
@@ -12,6 +12,10 @@ const useToast = create(() => ({ text: '', isVisible: false }));
 /** Briefly confirms an action that changes nothing on screen. */
 export function showToast(text: string): void {
   useToast.setState({ text, isVisible: true });
+}
+
+export function hideToast(): void {
+  useToast.setState({ isVisible: false });
 }
 
 export function useCopyText(): (text: string) => void {
@@ -29,7 +33,7 @@ export function ToastHost() {
     <Snackbar
       visible={isVisible}
       duration={TOAST_DURATION_MILLISECONDS}
-      onDismiss={() => useToast.setState({ isVisible: false })}
+      onDismiss={hideToast}
       wrapperStyle={styles.wrapper}
       style={styles.toast}
     >
@@ -41,5 +45,5 @@ export function ToastHost() {
 const styles = StyleSheet.create({
   // Clears the tab bar and a screen's primary button.
   wrapper: { bottom: 84 },
-  toast: { borderRadius: radii.control },
+  toast: { marginHorizontal: spacing.gutter, borderRadius: radii.control },
 });

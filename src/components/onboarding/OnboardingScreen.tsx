@@ -49,6 +49,7 @@ export function OnboardingScreen() {
         <SignOutSheet
           title={t('onboarding.leave.title')}
           text={t('onboarding.leave.text')}
+          actionLabel={t('onboarding.leave.action')}
           onClose={() => setIsLeaving(false)}
         />
       )}

@@ -5,16 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFeatures } from '../../hooks/useFeatures';
 import type { RootScreenProps } from '../../navigation/types';
 import { useDevice } from '../../services/device';
-import {
-  Button,
-  ErrorNotice,
-  IconButton,
-  QueryView,
-  Row,
-  Screen,
-  showToast,
-  Skeleton,
-} from '../common';
+import { Button, IconButton, QueryView, Row, Screen, showToast, Skeleton } from '../common';
 import { ReceiptCard } from './components/ReceiptCard';
 import { useTransaction } from './hooks/useTransaction';
 
@@ -46,6 +37,7 @@ export function ReceiptScreen({ navigation, route }: RootScreenProps<'Receipt'>)
           />
         )
       }
+      error={share.error ?? save.error}
       footer={
         <Row>
           <Button
@@ -67,7 +59,6 @@ export function ReceiptScreen({ navigation, route }: RootScreenProps<'Receipt'>)
             <View ref={receiptView} collapsable={false}>
               <ReceiptCard transaction={transaction} />
             </View>
-            <ErrorNotice error={share.error ?? save.error} />
             {features.map(
               ({ ReceiptAction }, index) =>
                 ReceiptAction && <ReceiptAction key={index} transaction={transaction} />

@@ -46,6 +46,7 @@ export function ProfileScreen() {
           icon="email-outline"
           title={t('access.contact.email.title')}
           subtitle={query.data?.email ?? undefined}
+          subtitleLineCount={1}
           onPress={() => navigation.navigate('ChangeContact', { contact: 'email' })}
         />
         <ListRow

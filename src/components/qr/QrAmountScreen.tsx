@@ -10,7 +10,6 @@ import {
   Amount,
   Button,
   Card,
-  ErrorNotice,
   FormAmountField,
   ListRow,
   Notice,
@@ -59,6 +58,7 @@ function QrAmountForm({ payload, merchant }: QrAmountFormProps) {
   return (
     <Screen
       title={t('qr.title')}
+      error={flow.quoteError}
       footer={
         <Button
           label={t('common.continue')}
@@ -110,7 +110,6 @@ function QrAmountForm({ payload, merchant }: QrAmountFormProps) {
           />
         )
       )}
-      <ErrorNotice error={flow.quoteError} />
       <PaymentSheet flow={flow} />
     </Screen>
   );

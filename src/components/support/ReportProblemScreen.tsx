@@ -10,7 +10,6 @@ import {
   Button,
   Card,
   DiscardGuard,
-  ErrorNotice,
   FieldFrame,
   FormTextField,
   RadioList,
@@ -61,16 +60,14 @@ export function ReportProblemScreen({ navigation, route }: RootScreenProps<'Repo
   return (
     <Screen
       title={t('support.report')}
+      error={send.error}
       footer={
-        <>
-          <ErrorNotice error={send.error} />
-          <Button
-            label={t('support.send')}
-            needsConnection
-            isLoading={send.isPending}
-            onPress={handleSubmit((values) => send.mutate({ ...values, transactionId }))}
-          />
-        </>
+        <Button
+          label={t('support.send')}
+          needsConnection
+          isLoading={send.isPending}
+          onPress={handleSubmit((values) => send.mutate({ ...values, transactionId }))}
+        />
       }
     >
       <ReportedTransaction transactionId={transactionId} />

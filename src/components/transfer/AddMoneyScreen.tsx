@@ -8,7 +8,6 @@ import { formatAccountNumber } from '../../utils/formatNumbers';
 import {
   Button,
   Column,
-  ErrorNotice,
   HeroCard,
   ListRow,
   Logo,
@@ -53,6 +52,7 @@ export function AddMoneyScreen() {
   return (
     <Screen
       title={t('transfer.addMoney.title')}
+      error={share.error}
       footer={
         <>
           <Button
@@ -100,7 +100,6 @@ export function AddMoneyScreen() {
       {account.status === 'frozen' && (
         <Notice tone="warning" text={t('transfer.errors.RECIPIENT_FROZEN')} />
       )}
-      <ErrorNotice error={share.error} />
       <Column>
         <SectionHeader title={t('transfer.addMoney.stepsTitle')} />
         <ListRow

@@ -5,15 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import type { RootScreenProps } from '../../navigation/types';
 import { api, invalidatePath } from '../../services/api';
-import {
-  Button,
-  Card,
-  ConfirmSheet,
-  ErrorNotice,
-  FormTextField,
-  QueryView,
-  Screen,
-} from '../common';
+import { Button, Card, ConfirmSheet, FormTextField, QueryView, Screen } from '../common';
 import { RecipientRow } from './components/RecipientRow';
 import { useBeneficiaries } from './hooks/useRecipients';
 import { MAX_LABEL_LENGTH, type Beneficiary } from './utils/recipients';
@@ -55,6 +47,7 @@ function BeneficiaryForm({ beneficiary }: { beneficiary: Beneficiary }) {
   return (
     <Screen
       title={t('transfer.beneficiaries.detailTitle')}
+      error={update.error}
       footer={
         <Button
           label={t('common.save')}
@@ -74,7 +67,6 @@ function BeneficiaryForm({ beneficiary }: { beneficiary: Beneficiary }) {
         hint={t('transfer.beneficiaries.nicknameHint')}
         maxLength={MAX_LABEL_LENGTH}
       />
-      <ErrorNotice error={update.error} />
       <Button
         variant="destructive"
         icon="trash-can-outline"

@@ -7,7 +7,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { queryClient } from '../../services/api';
 import { createParsedField } from '../../utils/formFields';
 import { parseDigits } from '../../utils/parseInput';
-import { Button, Card, ErrorNotice, FormTextField, ListRow, Screen } from '../common';
+import { Button, Card, FormTextField, ListRow, Screen } from '../common';
 import { getRecipientQueryOptions, useBanks, useSaveBeneficiary } from './hooks/useRecipients';
 import { MAX_LABEL_LENGTH, type AccountAddress } from './utils/recipients';
 
@@ -50,6 +50,7 @@ export function RecipientAccountScreen({ navigation, route }: RootScreenProps<'R
   return (
     <Screen
       title={t(isSaving ? 'transfer.beneficiaries.add' : 'transfer.newRecipient')}
+      error={saving.error ?? checking.error}
       footer={
         <Button
           label={t(isSaving ? 'common.save' : 'transfer.checkAccount')}
@@ -85,7 +86,6 @@ export function RecipientAccountScreen({ navigation, route }: RootScreenProps<'R
           maxLength={MAX_LABEL_LENGTH}
         />
       )}
-      <ErrorNotice error={saving.error ?? checking.error} />
     </Screen>
   );
 }

@@ -14,7 +14,6 @@ import {
   Button,
   Card,
   DetailList,
-  ErrorNotice,
   FormAmountField,
   FormTextField,
   QueryScreen,
@@ -71,16 +70,14 @@ function TransferForm({ recipient, defaultValues }: TransferFormProps) {
   return (
     <Screen
       title={t('transfer.title')}
+      error={flow.quoteError}
       footer={
-        <>
-          <ErrorNotice error={flow.quoteError} />
-          <Button
-            label={t('common.continue')}
-            needsConnection
-            isLoading={flow.isQuoting}
-            onPress={handleContinue}
-          />
-        </>
+        <Button
+          label={t('common.continue')}
+          needsConnection
+          isLoading={flow.isQuoting}
+          onPress={handleContinue}
+        />
       }
     >
       <PinLockNotice />

@@ -25,7 +25,7 @@ export const access = {
       en: 'We send a code to your phone and another to your e-mail, then ask for your ID number.',
       id: 'Kami akan mengirim kode ke ponsel dan e-mail Anda. Siapkan juga NIK Anda.',
     },
-    identityHeading: { en: 'Confirm it is you', id: 'Verifikasi identitas Anda' },
+    identityHeading: { en: 'Confirm it is you', id: 'Verifikasi identitas' },
     identityText: {
       en: 'Enter these as they are on your ID card.',
       id: 'Isi sesuai dengan yang tertera di KTP.',

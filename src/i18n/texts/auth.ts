@@ -82,7 +82,7 @@ export const auth = {
     resent: { en: 'A new code is on its way', id: 'Kode baru sedang dikirim' },
   },
   email: {
-    title: { en: 'Add your e-mail', id: 'Tambahkan e-mail Anda' },
+    title: { en: 'Add your e-mail', id: 'Tambahkan e-mail' },
     text: {
       en: 'It protects your account when you sign in on a new phone.',
       id: 'E-mail melindungi akun Anda saat masuk dari ponsel baru.',

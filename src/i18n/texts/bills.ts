@@ -15,9 +15,9 @@ export const bills = {
     internet: { en: 'Internet', id: 'Internet' },
   },
   descriptions: {
-    education: { en: 'Schools, pesantren and universities', id: 'Sekolah, pesantren, dan kampus' },
+    education: { en: 'Schools, pesantren and universities', id: 'Sekolah, pesantren, kampus' },
     electricity_token: { en: 'Your token stays in History', id: 'Token tersimpan di Riwayat' },
-    ewallet: { en: 'With just a mobile number', id: 'Cukup dengan nomor ponsel' },
+    ewallet: { en: 'With just a mobile number', id: 'Cukup nomor ponsel' },
   },
   search: {
     institution: { en: 'Name, city or code', id: 'Nama, kota, atau kode' },
@@ -92,6 +92,7 @@ export const bills = {
       maximum: { en: 'Up to {{maximumAmount, rupiah}}', id: 'Maksimal {{maximumAmount, rupiah}}' },
     },
     alreadyPaid: { en: 'Already paid', id: 'Sudah dibayar' },
+    amount: { en: 'Amount to pay', id: 'Nominal yang dibayar' },
     amountFor: { en: 'Amount for {{name}}', id: 'Nominal {{name}}' },
     remainsAfter: {
       en: '{{amount, rupiah}} remains after this payment.',

@@ -62,7 +62,7 @@ export const common = {
   offline: {
     banner: {
       en: 'You are offline. Payments are unavailable for now.',
-      id: 'Sedang offline. Transaksi belum bisa dilakukan.',
+      id: 'Sedang offline. Belum bisa bertransaksi.',
     },
     title: { en: 'Not available offline', id: 'Belum tersedia saat offline' },
     text: {

@@ -18,6 +18,10 @@ export const history = {
     custom: { en: 'Choose dates', id: 'Pilih tanggal' },
   },
   range: {
+    text: {
+      en: 'Both dates are included. Days follow WIB.',
+      id: 'Transaksi pada tanggal awal dan akhir ikut ditampilkan, menurut WIB.',
+    },
     from: { en: 'From', id: 'Dari' },
     to: { en: 'To', id: 'Sampai' },
     apply: { en: 'Show transactions', id: 'Tampilkan transaksi' },

@@ -110,6 +110,10 @@ export const onboarding = {
     occupation: { en: 'Occupation', id: 'Pekerjaan' },
     incomeBand: { en: 'Monthly income', id: 'Penghasilan per bulan' },
     accountPurpose: { en: 'Purpose of the account', id: 'Tujuan membuka rekening' },
+    invalidFields: {
+      en: 'Marked fields to check: {{invalidFieldCount}}',
+      id: 'Periksa {{invalidFieldCount}} isian yang ditandai',
+    },
     chooseError: { en: 'Choose one.', id: 'Pilih salah satu.' },
     contractSummary: {
       en: 'Your money is held in trust, with no monthly fee and no minimum balance.',
@@ -153,6 +157,7 @@ export const onboarding = {
     pin: { en: 'PIN', id: 'PIN' },
   },
   leave: {
+    action: { en: 'Leave', id: 'Keluar' },
     title: { en: 'Leave the application?', id: 'Keluar dari pengajuan?' },
     text: {
       en: 'The steps you finished are saved. Come back with the same number and e-mail, on any phone.',

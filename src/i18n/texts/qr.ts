@@ -34,7 +34,7 @@ export const qr = {
     label: { en: 'Merchant refund', id: 'Pengembalian dana' },
     refundedAmount: { en: 'Refunded by merchant', id: 'Dikembalikan merchant' },
     paymentAmount: { en: 'Original payment', id: 'Pembayaran awal' },
-    paymentReference: { en: 'Its reference', id: 'Referensi awal' },
+    paymentReference: { en: 'Original reference', id: 'Referensi awal' },
     openPayment: { en: 'See the original payment', id: 'Lihat pembayaran awal' },
   },
   reasons: {

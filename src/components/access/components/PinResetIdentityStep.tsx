@@ -6,7 +6,6 @@ import { api, type Schemas } from '../../../services/api';
 import { createIdentitySchema, getIdentityFieldProps } from '../../auth';
 import {
   Button,
-  ErrorNotice,
   FormDateField,
   FormTextField,
   Introduction,
@@ -39,6 +38,7 @@ export function PinResetIdentityStep({
   return (
     <Screen
       {...header}
+      error={check.error}
       footer={
         <Button
           label={t('common.continue')}
@@ -58,7 +58,6 @@ export function PinResetIdentityStep({
         {...fieldProps.birthDate}
         onSubmitEditing={() => handleContinue()}
       />
-      <ErrorNotice error={check.error} />
     </Screen>
   );
 }

@@ -9,7 +9,6 @@ import { createIdentitySchema, getIdentityFieldProps } from '../../auth';
 import {
   Button,
   Column,
-  ErrorNotice,
   FormDateField,
   FormTextField,
   Introduction,
@@ -61,18 +60,15 @@ export function RecoveryIdentityStep({
     onSuccess: onMatch,
   });
   const footer = (
-    <>
-      <ErrorNotice error={check.error} />
-      <Button
-        label={t('common.continue')}
-        needsConnection
-        isLoading={check.isPending}
-        onPress={handleSubmit((values) => check.mutate({ ...values, verificationToken }))}
-      />
-    </>
+    <Button
+      label={t('common.continue')}
+      needsConnection
+      isLoading={check.isPending}
+      onPress={handleSubmit((values) => check.mutate({ ...values, verificationToken }))}
+    />
   );
   return (
-    <Screen {...header} footer={footer}>
+    <Screen {...header} error={check.error} footer={footer}>
       <Introduction
         title={t('access.reset.identityHeading')}
         text={t('access.reset.identityText')}

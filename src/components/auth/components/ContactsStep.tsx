@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
 import {
   Button,
-  ErrorNotice,
   FormTextField,
   Introduction,
   Notice,
@@ -55,6 +54,7 @@ export function ContactsStep({
     children ?? (
       <Screen
         {...header}
+        error={start.error}
         footer={
           <Button
             label={t('auth.sendCode')}
@@ -71,7 +71,7 @@ export function ContactsStep({
           {...fieldProps.email}
           onSubmitEditing={() => handleSend()}
         />
-        {start.error ? <ErrorNotice error={start.error} /> : <Notice text={notice} />}
+        <Notice text={notice} />
       </Screen>
     )
   );

@@ -3,7 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../../services/api';
-import { Button, ErrorNotice, FormTextField, Introduction, Screen } from '../../common';
+import { Button, FormTextField, Introduction, Screen } from '../../common';
 import { createIdentitySchema, getIdentityFieldProps } from '../utils/identityFields';
 import type { VerificationStepProps } from './types';
 
@@ -23,6 +23,7 @@ export function EmailStep({ verification, onChange, header }: VerificationStepPr
   return (
     <Screen
       {...header}
+      error={send.error}
       footer={<Button label={t('auth.sendCode')} isLoading={send.isPending} onPress={handleSend} />}
     >
       <Introduction title={t('auth.email.title')} text={t('auth.email.text')} />
@@ -32,7 +33,6 @@ export function EmailStep({ verification, onChange, header }: VerificationStepPr
         autoFocus
         onSubmitEditing={() => handleSend()}
       />
-      <ErrorNotice error={send.error} />
     </Screen>
   );
 }

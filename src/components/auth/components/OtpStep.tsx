@@ -6,9 +6,9 @@ import { useNow } from '../../../hooks/useNow';
 import { getErrorText } from '../../../i18n';
 import { api } from '../../../services/api';
 import { useDevice } from '../../../services/device';
-import { fonts } from '../../../theme';
+import { fonts, MIN_TOUCH_SIZE } from '../../../theme';
 import { formatCountdown } from '../../../utils/formatNumbers';
-import { Button, ErrorNotice, Introduction, Screen, showToast, TextField } from '../../common';
+import { Button, Introduction, Screen, showToast, Text, TextField } from '../../common';
 import type { VerificationStepProps } from './types';
 
 const CODE_LENGTH = 6;
@@ -17,12 +17,9 @@ function ResendButton({ resendAt, onPress }: { resendAt: string | null; onPress:
   const { t } = useTranslation();
   const remainingMilliseconds = Date.parse(resendAt ?? '') - useNow();
   return remainingMilliseconds > 0 ? (
-    <Button
-      variant="quiet"
-      isDisabled
-      onPress={onPress}
-      label={t('auth.otp.resendIn', { countdown: formatCountdown(remainingMilliseconds) })}
-    />
+    <Text variant="label" color="textMuted" align="center" isTabular style={styles.countdown}>
+      {t('auth.otp.resendIn', { countdown: formatCountdown(remainingMilliseconds) })}
+    </Text>
   ) : (
     <Button variant="link" onPress={onPress} label={t('auth.otp.resend')} />
   );
@@ -77,6 +74,7 @@ export function OtpStep({
   return (
     <Screen
       {...header}
+      error={resend.error}
       footer={
         <Button
           label={t('auth.otp.verify')}
@@ -88,7 +86,7 @@ export function OtpStep({
     >
       <Introduction
         title={t(`auth.otp.${channel}Title`)}
-        text={t('auth.otp.text', { recipient: maskedRecipient })}
+        text={t('auth.otp.text', { recipient: maskedRecipient?.replace(/ /g, '\u00a0') })}
       />
       <TextField
         label={t('auth.otp.code')}
@@ -101,7 +99,6 @@ export function OtpStep({
         autoFocus
         style={styles.code}
       />
-      <ErrorNotice error={resend.error} />
       <ResendButton resendAt={resendAt} onPress={resend.mutate} />
       {verification.isEmailEditable && (
         <Button variant="link" label={t('auth.email.change')} onPress={onChangeEmail} />
@@ -112,5 +109,7 @@ export function OtpStep({
 }
 
 const styles = StyleSheet.create({
+  // As tall as the button that replaces it.
+  countdown: { lineHeight: MIN_TOUCH_SIZE },
   code: { fontFamily: fonts.bold, fontSize: 28, letterSpacing: 12, textAlign: 'center' },
 });

@@ -7,10 +7,11 @@ import { ConfirmSheet } from '../../common';
 interface SignOutSheetProps {
   title?: string;
   text?: string;
+  actionLabel?: string;
   onClose: () => void;
 }
 
-export function SignOutSheet({ title, text, onClose }: SignOutSheetProps) {
+export function SignOutSheet({ title, text, actionLabel, onClose }: SignOutSheetProps) {
   const { t } = useTranslation();
   // Offline, the token is still erased from this device, and the next sign-in revokes it.
   const signOut = useMutation({
@@ -22,7 +23,7 @@ export function SignOutSheet({ title, text, onClose }: SignOutSheetProps) {
       title={title ?? t('profile.signOutTitle')}
       text={text ?? t('profile.signOutText')}
       action={{
-        label: t('profile.signOut'),
+        label: actionLabel ?? t('profile.signOut'),
         variant: 'destructive',
         isLoading: signOut.isPending,
         onPress: signOut.mutate,

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { pickText } from '../../../i18n';
-import { spacing, useTheme, type ColorName } from '../../../theme';
+import { useTheme, type ColorName } from '../../../theme';
 import type { DetailItem } from '../../../types/presentation';
 import { formatRupiah } from '../../../utils/formatNumbers';
 import { Card, Column, DetailList, Divider, Icon, Row, Text, Touchable } from '../../common';
@@ -83,7 +83,7 @@ export function BillCard({ bill, isSelected, isPayable, onToggle, amountField }:
         color={isSelected ? 'accent' : 'textMuted'}
       />
       <Column isFlexible>
-        <Row gap="sm" align="flex-start">
+        <Row gap="sm" align="flex-start" style={styles.titleRow}>
           <Text variant="rowTitle" style={styles.title}>
             {getItemTitle(bill)}
           </Text>
@@ -120,6 +120,7 @@ export function BillCard({ bill, isSelected, isPayable, onToggle, amountField }:
 const styles = StyleSheet.create({
   card: { padding: 0, borderWidth: 1 },
   heading: { padding: 14 },
-  title: { flex: 1 },
-  body: { paddingHorizontal: spacing.lg, paddingBottom: 14 },
+  titleRow: { flexWrap: 'wrap', rowGap: 0 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
+  body: { paddingHorizontal: 14, paddingBottom: 14 },
 });

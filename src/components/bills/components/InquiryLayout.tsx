@@ -9,7 +9,6 @@ import {
   IconBadge,
   IconButton,
   Notice,
-  Pill,
   Row,
   Screen,
   SkeletonRows,
@@ -21,6 +20,7 @@ import { findSavedNumber, useSavedNumbers } from '../hooks/useSavedNumbers';
 import type { Biller, BillInquiry } from '../types';
 import { CATEGORY_STYLES } from '../utils/categories';
 import { describeCustomerNumber, formatCustomerNumber } from '../utils/customerNumbers';
+import { SaveButton } from './SaveButton';
 
 export interface OrderFormProps {
   order: BillOrder;
@@ -73,7 +73,6 @@ export function InquiryLayout({ order, footer, children }: InquiryLayoutProps) {
 }
 
 function CustomerHeader({ biller, order }: { biller: Biller; order: BillOrder }) {
-  const { t } = useTranslation();
   const navigation = useAppNavigation();
   const { params, inquiryQuery } = order;
   const savedNumber = findSavedNumber(useSavedNumbers().data?.items ?? [], params);
@@ -95,7 +94,7 @@ function CustomerHeader({ biller, order }: { biller: Biller; order: BillOrder })
     <Row>
       <IconBadge name={icon} tone={tone} size={44} />
       <Column isFlexible>
-        <Text variant="header" role="heading">
+        <Text variant="header" role="heading" numberOfLines={3}>
           {name ?? formatCustomerNumber(biller, params.customerNumber)}
         </Text>
         <Text variant="caption" color="textMuted">
@@ -103,9 +102,8 @@ function CustomerHeader({ biller, order }: { biller: Biller; order: BillOrder })
         </Text>
       </Column>
       {(savedNumber || isNumberKnown) && (
-        <Pill
-          icon={savedNumber ? 'star' : 'star-outline'}
-          label={t(savedNumber ? 'bills.saved.title' : 'common.save')}
+        <SaveButton
+          isSaved={!!savedNumber}
           onPress={() => navigation.navigate('SavedBillNumber', { ...params, suggestedNickname })}
         />
       )}

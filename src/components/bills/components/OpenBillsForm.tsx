@@ -110,7 +110,8 @@ export function OpenBillsForm({ order, inquiry }: OrderFormProps) {
                 <FormAmountField
                   control={control}
                   name={getAmountFieldName(bill)}
-                  label={t('bills.inquiry.amountFor', { name: getItemTitle(bill) })}
+                  label={t('bills.inquiry.amount')}
+                  aria-label={t('bills.inquiry.amountFor', { name: getItemTitle(bill) })}
                   hint={describeRemainder(bill)}
                 />
               )

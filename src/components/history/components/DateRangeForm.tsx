@@ -2,10 +2,9 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useBackHandler } from '../../../hooks/useBackHandler';
 import { toBankTime } from '../../../utils/formatDates';
 import { createDateField } from '../../../utils/formFields';
-import { Button, FormDateField, Screen } from '../../common';
+import { Button, FormDateField, Screen, Text } from '../../common';
 import type { DateRange } from '../utils/periods';
 
 const TYPED_DATE_FORMAT = 'DD/MM/YYYY';
@@ -18,7 +17,6 @@ interface DateRangeFormProps {
 
 export function DateRangeForm({ range, onSubmit, onCancel }: DateRangeFormProps) {
   const { t } = useTranslation();
-  useBackHandler(onCancel);
   const { control, handleSubmit } = useForm({
     defaultValues: {
       fromDate: range.fromDate ? toBankTime(range.fromDate).format(TYPED_DATE_FORMAT) : '',
@@ -40,6 +38,7 @@ export function DateRangeForm({ range, onSubmit, onCancel }: DateRangeFormProps)
       onBack={onCancel}
       footer={<Button label={t('history.range.apply')} onPress={handleSubmit(onSubmit)} />}
     >
+      <Text color="textSecondary">{t('history.range.text')}</Text>
       <FormDateField control={control} name="fromDate" label={t('history.range.from')} />
       <FormDateField control={control} name="toDate" label={t('history.range.to')} />
     </Screen>

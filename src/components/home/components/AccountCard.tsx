@@ -6,7 +6,7 @@ import { useFeatures } from '../../../hooks/useFeatures';
 import type { Account } from '../../../services/api';
 import { useIsOnline } from '../../../services/connectivity';
 import { MIN_TOUCH_SIZE, spacing, type HeroKind } from '../../../theme';
-import { formatDate, formatTime, getBusinessDate } from '../../../utils/formatDates';
+import { formatDateTime, formatTime, getBusinessDate } from '../../../utils/formatDates';
 import { formatAccountNumber, formatRupiah } from '../../../utils/formatNumbers';
 import { Amount, HeroCard, Icon, Pill, Row, Text, Touchable, useCopyText } from '../../common';
 
@@ -30,7 +30,7 @@ function AccountPill({ account, fetchedAt }: Omit<AccountCardProps, 'width'>) {
   const action = useFeatures().find((feature) => feature.accountAction)?.accountAction;
   if (!isOnline) {
     const isToday = getBusinessDate(fetchedAt) === getBusinessDate();
-    const time = isToday ? `${formatTime(fetchedAt)} WIB` : formatDate(fetchedAt);
+    const time = isToday ? `${formatTime(fetchedAt)} WIB` : formatDateTime(fetchedAt);
     return <Pill tone="onHero" icon="clock-outline" label={t('home.balanceAsOf', { time })} />;
   }
   if (account.status === 'frozen') {
@@ -67,7 +67,7 @@ export function AccountCard({ account, fetchedAt, width }: AccountCardProps) {
         </Row>
         <Amount value={isRevealed ? account.balance : null} />
       </Touchable>
-      <Row justify="space-between" gap="sm">
+      <Row justify="space-between" gap="sm" style={styles.footer}>
         <Touchable
           aria-label={t('home.copyAccountNumber', { accountNumber: account.number })}
           onPress={() => copyText(account.number)}
@@ -76,7 +76,9 @@ export function AccountCard({ account, fetchedAt, width }: AccountCardProps) {
           <Text color="onHeroMuted">{formatAccountNumber(account.number)}</Text>
           <Icon name="content-copy" size={15} color="onHeroMuted" />
         </Touchable>
-        <AccountPill account={account} fetchedAt={fetchedAt} />
+        <Row style={styles.pill}>
+          <AccountPill account={account} fetchedAt={fetchedAt} />
+        </Row>
       </Row>
     </HeroCard>
   );
@@ -85,5 +87,7 @@ export function AccountCard({ account, fetchedAt, width }: AccountCardProps) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
   balance: { gap: spacing.lg },
+  footer: { flexWrap: 'wrap', rowGap: 0 },
+  pill: { maxWidth: '100%', paddingVertical: 11 },
   number: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
 });

@@ -3,6 +3,7 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { Column, QueryView, SectionHeader, StateMessage } from '../../common';
 import { TransactionItem } from '../../payment';
+import { refreshHome } from '../utils/refreshHome';
 
 const ROW_COUNT = 5;
 
@@ -20,7 +21,7 @@ export function RecentTransactions() {
         title={t('home.recentTransactions')}
         action={{ label: t('common.seeAll'), onPress: () => navigation.navigate('History') }}
       />
-      <QueryView query={query}>
+      <QueryView query={{ ...query, refetch: refreshHome }}>
         {({ items }) =>
           items.length ? (
             items.map((transaction) => (

@@ -15,7 +15,6 @@ import {
   Card,
   CheckboxRow,
   ContractDisclosure,
-  ErrorNotice,
   FieldFrame,
   FormDateField,
   FormTextField,
@@ -57,7 +56,11 @@ export function PersonalDataStep({ header, application, onSaved }: PersonalDataS
   const { t } = useTranslation();
   const fieldProps = getIdentityFieldProps(t);
   const savedData = application.personalData;
-  const { control, handleSubmit, setError } = useForm<z.input<Schema>, unknown, z.output<Schema>>({
+  const { control, formState, handleSubmit, setError } = useForm<
+    z.input<Schema>,
+    unknown,
+    z.output<Schema>
+  >({
     defaultValues: {
       fullName: '',
       nationalId: '',
@@ -79,9 +82,15 @@ export function PersonalDataStep({ header, application, onSaved }: PersonalDataS
     },
   });
 
+  // The form is taller than the screen, so a marked field can be out of view.
+  const invalidFieldCount = Object.keys(formState.errors).length;
   const footer = (
     <>
-      {!hasErrorCode(save.error, 'APPLICANT_TOO_YOUNG') && <ErrorNotice error={save.error} />}
+      {invalidFieldCount > 0 && (
+        <Text variant="caption" color="error" align="center">
+          {t('onboarding.data.invalidFields', { invalidFieldCount })}
+        </Text>
+      )}
       <Button
         label={t('common.continue')}
         needsConnection
@@ -91,7 +100,11 @@ export function PersonalDataStep({ header, application, onSaved }: PersonalDataS
     </>
   );
   return (
-    <Screen {...header} footer={footer}>
+    <Screen
+      {...header}
+      error={hasErrorCode(save.error, 'APPLICANT_TOO_YOUNG') ? null : save.error}
+      footer={footer}
+    >
       <Introduction title={t('onboarding.data.heading')} text={t('onboarding.data.text')} />
       <FormTextField
         control={control}

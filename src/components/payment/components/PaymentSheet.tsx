@@ -18,6 +18,7 @@ import { usePresentOrder } from '../hooks/usePresentOrder';
 import { useRenewableQuote } from '../hooks/useRenewableQuote';
 import { useSubmitPayment } from '../hooks/useSubmitPayment';
 import { AccountChoice, canAccountPay } from './AccountChoice';
+import { AddMoneyLink } from './AddMoneyLink';
 import { PinLockNotice } from './PinLockNotice';
 import { QuoteSummary } from './QuoteSummary';
 
@@ -91,6 +92,8 @@ function OpenPaymentSheet({ order, fixedAccountId, onClose }: OpenPaymentSheetPr
       text={t(`payment.renewal.${renewal.data}`)}
     />
   );
+  const isBalanceShort =
+    account?.type === 'savings' && account.status === 'active' && !canAccountPay(account, quote);
   const isCredit = quote.direction === 'credit';
   const confirmLabel =
     actionLabel ?? t(isCredit ? 'payment.receive' : 'payment.pay', { total: quote.total });
@@ -133,6 +136,7 @@ function OpenPaymentSheet({ order, fixedAccountId, onClose }: OpenPaymentSheetPr
               )
             }
           </QueryView>
+          {isBalanceShort && <AddMoneyLink />}
           <PinLockNotice />
           <ErrorNotice error={renewal.error ?? submission.error} />
           <Button

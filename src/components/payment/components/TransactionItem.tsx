@@ -24,7 +24,10 @@ export function TransactionItem({ transaction, isUnderDayHeading, title }: Trans
   const { icon, tone } = status === 'success' ? presentation : STATUS_STYLES[status];
   const isReturned = status === 'failed' || status === 'reversed';
   const isCredit = direction === 'credit';
+  const rowTitle = title ?? presentation.title;
   const successLabel = isUnderDayHeading ? presentation.label : formatDay(createdAt);
+  const label = status === 'success' ? successLabel : t(`payment.statuses.${status}`);
+  const time = formatTime(createdAt);
 
   const openReceipt = () => {
     cacheTransaction(transaction);
@@ -35,8 +38,8 @@ export function TransactionItem({ transaction, isUnderDayHeading, title }: Trans
     <ListRow
       icon={icon}
       tone={tone}
-      title={title ?? presentation.title}
-      subtitle={`${status === 'success' ? successLabel : t(`payment.statuses.${status}`)} · ${formatTime(createdAt)}`}
+      title={rowTitle}
+      subtitle={label === rowTitle ? time : `${label} · ${time}`}
       value={isReturned ? formatRupiah(total) : formatSignedRupiah(isCredit ? total : -total)}
       valueColor={isReturned ? 'textMuted' : isCredit ? 'success' : 'text'}
       onPress={openReceipt}

@@ -12,6 +12,10 @@ export function getCostRows(
   const amountRows = presentation.amountRows ?? [
     { label: t('payment.amount'), value: formatRupiah(order.amount) },
   ];
+  const isFreeCreditReceipt = 'status' in order && order.direction === 'credit' && !order.fee;
+  if (isFreeCreditReceipt) {
+    return amountRows;
+  }
   const signedFee = order.direction === 'credit' ? -order.fee : order.fee;
   const feeRow: DetailItem = order.fee
     ? { label: t('payment.fee'), value: formatRupiah(signedFee) }
