@@ -1,6 +1,5 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { useCallback, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { api, queryClient } from '../../../services/api';
 import { useDevice } from '../../../services/device';
@@ -48,7 +47,12 @@ export function useQrScan() {
     resetImageReading();
     closePayment();
   }, [resetDecoding, resetImageReading, closePayment]);
-  useFocusEffect(resumeScanning);
+  // An open confirmation survives a visit to another screen, such as Forgot PIN.
+  const isConfirming = !!flow.order;
+  useEffect(
+    () => (isConfirming ? undefined : navigation.addListener('focus', resumeScanning)),
+    [isConfirming, navigation, resumeScanning]
+  );
 
   const openCode = (payload: string) => {
     scan.current = { ...scan.current, payload, isHandling: true };
