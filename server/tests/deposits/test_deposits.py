@@ -154,6 +154,14 @@ def test_an_early_withdrawal_forfeits_only_the_current_month(app, customer, cloc
     assert list_balances(customer) == {"savings": BALANCE + 48_131}
 
 
+def test_a_withdrawal_quote_expires_when_the_month_ends(customer, clock):
+    path = place_deposit(customer)
+    set_time(clock, customer, "2027-02-11T23:59")
+    quote = customer.create_quote(f"{path}/withdrawal-quotes")
+    clock.advance(minutes=1)
+    assert customer.pay_quote(quote).json["code"] == "QUOTE_EXPIRED"
+
+
 def test_a_deposit_is_withdrawn_once(customer):
     path = place_deposit(customer)
     quotes = [customer.create_quote(f"{path}/withdrawal-quotes") for _ in range(2)]

@@ -63,6 +63,12 @@ def test_appraisal_of_ten_grams():
     assert appraisal == Appraisal(value=20_000_000, max_loan=17_000_000, storage_fee=120_000)
 
 
+def test_appraisal_rounds_the_value_and_loan_down_and_the_fee_up():
+    appraisal = appraise_gold(Decimal("1.2345"), 1_999_999, Decimal("0.85"), Decimal("0.006"))
+
+    assert appraisal == Appraisal(value=2_468_998, max_loan=2_098_648, storage_fee=14_814)
+
+
 @seed(7)
 @settings(deadline=None)
 @given(debt=st.integers(1, 10**9), sell_per_gram=st.integers(500_000, 5_000_000))

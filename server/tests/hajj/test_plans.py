@@ -129,6 +129,12 @@ def test_source_must_be_the_customers_own_savings_account(saver, customer):
     )
 
 
+def test_frozen_account_cannot_be_the_source(saver, reviewer):
+    reviewer.post(f"/console/accounts/{saver.account_id}/freeze", reason="Stolen")
+
+    assert save_plan(saver).json["code"] == "ACCOUNT_FROZEN"
+
+
 @pytest.mark.parametrize("day", [0, 29])
 def test_day_outside_1_to_28_is_refused(saver, day):
     assert save_plan(saver, day=day).status_code == 400

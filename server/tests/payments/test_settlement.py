@@ -138,3 +138,19 @@ def test_status_job_racing_the_request_settles_once(
 
     assert customer.pay_quote(quote_qr_payment(customer)).json["status"] == "failed"
     assert customer.get_balance() == 100_000
+
+
+def test_late_refusal_does_not_refund_a_payment_settled_as_paid(
+    customer, check_payments_after, monkeypatch
+):
+    send_payment = qris.send_payment
+
+    def send_then_run_job(*arguments, **options):
+        send_payment(*arguments, **options)
+        check_payments_after(seconds=30)
+        return PartnerOutcome(PartnerStatus.REFUSED)
+
+    monkeypatch.setattr(qris, "send_payment", send_then_run_job)
+
+    assert customer.pay_quote(quote_qr_payment(customer)).json["status"] == "success"
+    assert customer.get_balance() == 75_000
