@@ -14,7 +14,3 @@ def format_decimal(number: Decimal) -> str:
 
 def format_grams(grams: Decimal) -> str:
     return f"{format_decimal(grams)} gram"
-
-
-def collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())

@@ -13,7 +13,7 @@ from dev.bill_samples import (
 )
 from dev.simulator.core import FailureMode
 from tests.bills.samples import OPENING_BALANCE
-from wafira.bills.statements import mask_customer_name
+from wafira.customers.masking import mask_customer_name
 from wafira.database import db
 from wafira.notifications.models import Notification
 

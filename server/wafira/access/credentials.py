@@ -11,7 +11,7 @@ from wafira.access.models import Recovery, RecoveryStatus
 from wafira.access.schemas import ContactChangeRequest, PinChangeRequest
 from wafira.api.schemas import LocalizedText
 from wafira.auth.models import SessionEndReason, Verification
-from wafira.auth.pin import keep_pin_reset_on_refusal, set_pin, verify_pin
+from wafira.auth.pin import authorize_with_pin, set_pin
 from wafira.auth.schemas import VerificationResponse
 from wafira.auth.sessions import end_sessions
 from wafira.auth.sign_in import find_customer_by_phone
@@ -19,7 +19,7 @@ from wafira.auth.verifications import (
     lock_own_verification,
     start_verification,
 )
-from wafira.customers.locking import lock_customer, lock_customer_record
+from wafira.customers.locking import lock_customer_record
 from wafira.customers.models import Customer, KycStatus
 from wafira.database import db
 from wafira.live.events import publish_change
@@ -86,9 +86,7 @@ def replace_pin(customer: Customer, pin: str) -> None:
 
 
 def change_pin(customer_id: UUID, body: PinChangeRequest) -> None:
-    locked_customer = lock_customer(customer_id)
-    verify_pin(locked_customer, body.pin)
-    with keep_pin_reset_on_refusal(locked_customer):
+    with authorize_with_pin(customer_id, body.pin):
         enforce_rate_limit(CHANGE_LIMIT, customer_id)
         replace_pin(db.session.get_one(Customer, customer_id), body.new_pin)
     notify_customer(
@@ -103,9 +101,7 @@ def change_pin(customer_id: UUID, body: PinChangeRequest) -> None:
 
 
 def start_contact_change(customer_id: UUID, body: ContactChangeRequest) -> VerificationResponse:
-    locked_customer = lock_customer(customer_id)
-    verify_pin(locked_customer, body.pin)
-    with keep_pin_reset_on_refusal(locked_customer):
+    with authorize_with_pin(customer_id, body.pin):
         enforce_rate_limit(CHANGE_LIMIT, customer_id)
         customer = db.session.get_one(Customer, customer_id)
         if (body.phone or body.email) in {customer.phone, customer.email}:

@@ -9,7 +9,7 @@ import sqlalchemy as sa
 
 from wafira.api.schemas import LocalizedText
 from wafira.clock import get_current_time
-from wafira.customers.locking import LockedCustomer
+from wafira.customers.locking import LockedCustomer, lock_customer
 from wafira.customers.models import Customer
 from wafira.database import db
 from wafira.errors import ApiError
@@ -98,6 +98,15 @@ def keep_pin_reset_on_refusal(customer: LockedCustomer) -> Iterator[None]:
     except ApiError:
         db.session.commit()
         raise
+
+
+@contextmanager
+def authorize_with_pin(customer_id: UUID, pin: str) -> Iterator[None]:
+    """Run the block under the customer lock, once `pin` is correct."""
+    customer = lock_customer(customer_id)
+    verify_pin(customer, pin)
+    with keep_pin_reset_on_refusal(customer):
+        yield
 
 
 def check_pin_strength(pin: str, birth_date: date | None) -> None:

@@ -15,6 +15,7 @@ from wafira.bills.errors import (
 )
 from wafira.bills.models import Biller, BillerCategory, OrderKind
 from wafira.bills.schemas import BillComponent, BillCustomerDetail, BillItem, BillMode
+from wafira.customers.masking import mask_customer_name
 from wafira.database import db
 from wafira.errors import ApiError, PartnerUnavailableError
 from wafira.partners import billers, billers_wallets
@@ -46,14 +47,6 @@ class Statement:
     customer_name: str
     customer_details: list[BillCustomerDetail]
     items: list[BillItem]
-
-
-def mask_customer_name(name: str) -> str:
-    """Keep the first word and later initials; of a single word, keep the first half."""
-    first_word, *other_words = name.split() or [""]
-    if not other_words:
-        return first_word[: (len(first_word) + 1) // 2].ljust(len(first_word), "*")
-    return " ".join([first_word, *(word[0].ljust(len(word), "*") for word in other_words)])
 
 
 def to_localized_text(text: billers.SnapText) -> LocalizedText:

@@ -5,7 +5,10 @@ from uuid import UUID
 
 from wafira.api.schemas import LocalizedText
 from wafira.auth.models import Verification
-from wafira.auth.pin import check_pin_strength, keep_pin_reset_on_refusal, verify_pin
+from wafira.auth.pin import (
+    authorize_with_pin,
+    check_pin_strength,
+)
 from wafira.auth.schemas import VerificationResponse
 from wafira.auth.verifications import (
     lock_own_verification,
@@ -40,9 +43,7 @@ def check_card_holds(customer_id: UUID) -> None:
 
 def authorize_card_change(customer_id: UUID, pin: str) -> None:
     check_card_holds(customer_id)
-    customer = lock_customer(customer_id)
-    verify_pin(customer, pin)
-    with keep_pin_reset_on_refusal(customer):
+    with authorize_with_pin(customer_id, pin):
         enforce_rate_limit(CHANGE_LIMIT, customer_id)
     db.session.commit()
 

@@ -5,9 +5,7 @@ Whoever could issue them in the console could give both approvals of a recovery.
 
 import click
 from flask.cli import AppGroup
-from pydantic import TypeAdapter, ValidationError
 
-from wafira.api.schemas import EmailAddress
 from wafira.console.audit import record_audit_event
 from wafira.console.models import StaffRole
 from wafira.console.staff import (
@@ -17,15 +15,9 @@ from wafira.console.staff import (
     set_staff_password,
 )
 from wafira.database import db
+from wafira.text_input import parse_email
 
 staff_commands = AppGroup("staff", help="Manage the accounts of the staff console.")
-
-
-def parse_email(text: str) -> str:
-    try:
-        return TypeAdapter(EmailAddress).validate_python(text.strip())
-    except ValidationError:
-        raise ValueError("must be an e-mail address") from None
 
 
 def parse_password(text: str) -> str:

@@ -8,7 +8,7 @@ from flask import abort, request
 
 from wafira.api.paging import Page, PageQuery, fetch_page
 from wafira.database import Base, db
-from wafira.formatting import collapse_whitespace
+from wafira.text_input import collapse_whitespace
 
 Record = TypeVar("Record", bound=Base)
 

@@ -5,6 +5,8 @@ from collections.abc import Iterator
 from contextlib import suppress
 from datetime import date, timedelta
 
+from wafira.customers.national_id import matches_birth_date
+
 DATE_ORDERS = ("dmy", "mdy", "ymd")
 EARLIEST_DATE = date(1900, 1, 1)
 SPREADSHEET_EPOCH = date(1899, 12, 30)
@@ -45,18 +47,12 @@ def list_readings(text: str, date_order: str | None, today: date) -> Iterator[da
                 yield create_date(dict(zip(order, parts, strict=True)), today)
 
 
-def matches_national_id(birth_date: date, national_id: str) -> bool:
-    """Digits 7 to 12 of a NIK are DDMMYY, with 40 added to a woman's day."""
-    days = (birth_date.day, birth_date.day + 40)
-    return any(national_id[6:12] == f"{day:02d}{birth_date:%m%y}" for day in days)
-
-
 def parse_birth_date(text: str, *, national_id: str, date_order: str | None, today: date) -> date:
     """The NIK settles a spelling with several readings; nothing is guessed."""
     text = TIME_SUFFIX.sub("", text.lower())
     if re.fullmatch(r"[0-9]{5}", text):
         serial_date = SPREADSHEET_EPOCH + timedelta(days=int(text))
-        if matches_national_id(serial_date, national_id) and serial_date <= today:
+        if matches_birth_date(national_id, serial_date) and serial_date <= today:
             return serial_date
         raise ValueError("is a spreadsheet's day number; format the column as YYYY-MM-DD")
     readings = {
@@ -64,7 +60,7 @@ def parse_birth_date(text: str, *, national_id: str, date_order: str | None, tod
     }
     if not readings:
         raise ValueError("is not a past date with a clear year; write it as YYYY-MM-DD")
-    confirmed_readings = {item for item in readings if matches_national_id(item, national_id)}
+    confirmed_readings = {item for item in readings if matches_birth_date(national_id, item)}
     if len(confirmed_readings or readings) > 1:
         alternatives = " or ".join(map(str, sorted(readings)))
         raise ValueError(f"could be {alternatives}; pass --date-order")

@@ -3,8 +3,6 @@
 import re
 from functools import partial
 
-from email_validator import EmailNotValidError, validate_email
-
 from wafira.api.schemas import normalize_phone_number
 from wafira.money import MAX_AMOUNT, parse_rupiah
 
@@ -58,13 +56,6 @@ def parse_phone(text: str) -> str:
     if not re.fullmatch(r"\+?[0-9]+", digits):
         raise ValueError("must be one phone number")
     return normalize_phone_number(digits)
-
-
-def parse_email(text: str) -> str:
-    try:
-        return validate_email(text, check_deliverability=False).normalized.lower()
-    except EmailNotValidError:
-        raise ValueError("must be an e-mail address") from None
 
 
 def parse_balance(text: str) -> int:

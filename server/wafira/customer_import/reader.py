@@ -6,7 +6,7 @@ from collections.abc import Iterator
 from itertools import islice
 from typing import NamedTuple, TextIO
 
-from wafira.formatting import collapse_whitespace
+from wafira.text_input import collapse_whitespace
 
 DELIMITERS = ",;\t|"
 MAX_HEADER_ROW_NUMBER = 30

@@ -9,6 +9,7 @@ from wafira.customer_import import fields
 from wafira.customer_import.dates import parse_birth_date
 from wafira.customer_import.reader import OPTIONAL_COLUMNS, SourceRow
 from wafira.database import JsonObject
+from wafira.text_input import parse_email
 
 MAX_QUOTED_LENGTH = 40
 
@@ -16,7 +17,7 @@ PARSERS: dict[str, Callable[[str], object]] = {
     "full_name": fields.parse_name,
     "nik": fields.parse_national_id,
     "phone": fields.parse_phone,
-    "email": fields.parse_email,
+    "email": parse_email,
     "address": fields.parse_address,
     "account_number": fields.parse_account_number,
     "card_last_digits": fields.parse_card_digits,

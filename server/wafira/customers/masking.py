@@ -10,3 +10,11 @@ def mask_email_address(email: str) -> str:
 
 def mask_national_id(national_id: str) -> str:
     return f"{national_id[:4]} •••• •••• {national_id[-4:]}"
+
+
+def mask_customer_name(name: str) -> str:
+    """Keep the first word and later initials; of a single word, keep the first half."""
+    first_word, *other_words = name.split() or [""]
+    if not other_words:
+        return first_word[: (len(first_word) + 1) // 2].ljust(len(first_word), "*")
+    return " ".join([first_word, *(word[0].ljust(len(word), "*") for word in other_words)])

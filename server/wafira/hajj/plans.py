@@ -6,7 +6,7 @@ from uuid import UUID
 import sqlalchemy as sa
 from dateutil.relativedelta import relativedelta
 
-from wafira.auth.pin import keep_pin_reset_on_refusal, verify_pin
+from wafira.auth.pin import authorize_with_pin
 from wafira.clock import get_business_date
 from wafira.customers.locking import lock_customer
 from wafira.database import db
@@ -99,9 +99,7 @@ def store_plan(customer_id: UUID, request: HajjPlanRequest) -> None:
 
 def authorize_plan(customer_id: UUID, request: HajjPlanRequest) -> None:
     """Start, change or resume the plan."""
-    customer = lock_customer(customer_id)
-    verify_pin(customer, request.pin)
-    with keep_pin_reset_on_refusal(customer):
+    with authorize_with_pin(customer_id, request.pin):
         store_plan(customer_id, request)
 
 

@@ -17,9 +17,9 @@ from wafira.auth.schemas import SignInRequest, VerificationRequest
 from wafira.customers.models import IncomeBand, KycStatus
 from wafira.customers.national_id import NationalId
 from wafira.documents.evidence import EvidenceProgress, Pose
-from wafira.formatting import collapse_whitespace
 from wafira.onboarding.contract import SavingsContract
 from wafira.onboarding.models import OnboardingStep
+from wafira.text_input import collapse_whitespace
 
 FullName = Annotated[
     ShortText, StringConstraints(pattern=r"\p{L}"), AfterValidator(collapse_whitespace)

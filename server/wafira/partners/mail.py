@@ -7,7 +7,7 @@ from flask_mail import Connection, Mail, Message
 from wafira.config import SmtpConfig
 from wafira.context import get_config
 from wafira.errors import PartnerUnavailableError
-from wafira.formatting import collapse_whitespace
+from wafira.text_input import collapse_whitespace
 
 
 class VerifiedConnection(Connection):

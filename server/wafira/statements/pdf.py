@@ -27,10 +27,10 @@ from reportlab.platypus import (
 from wafira.clock import WIB, get_current_time
 from wafira.context import get_config
 from wafira.customers.models import Language
-from wafira.formatting import collapse_whitespace
 from wafira.money import format_rupiah
 from wafira.statements.service import Statement, StatementRow
 from wafira.statements.texts import get_texts
+from wafira.text_input import collapse_whitespace
 
 FONT_DIRECTORY = Path(__file__).parent / "data"
 

@@ -6,8 +6,8 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from wafira.api.schemas import ApiModel, RequestModel, Rupiah
-from wafira.formatting import collapse_whitespace
 from wafira.ledger.details import TransactionDetails
+from wafira.text_input import collapse_whitespace
 from wafira.transfers.banks import Bank
 
 

@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from wafira.api.schemas import LocalizedText
-from wafira.auth.pin import keep_pin_reset_on_refusal, verify_pin
+from wafira.auth.pin import authorize_with_pin
 from wafira.clock import get_business_date
 from wafira.context import get_config
 from wafira.customers.locking import lock_customer
@@ -45,9 +45,7 @@ def notify_about_contract(
 def start_automatic_debit(
     customer_id: UUID, contract_id: UUID, request: AutomaticDebitRequest
 ) -> None:
-    customer = lock_customer(customer_id)
-    verify_pin(customer, request.pin)
-    with keep_pin_reset_on_refusal(customer):
+    with authorize_with_pin(customer_id, request.pin):
         contract = get_active_contract(customer_id, contract_id)
         contract.debit_account_id = get_source_account(customer_id, request.account_id).id
         contract.next_debit_date = contract.next_due_date
