@@ -130,6 +130,14 @@ test('signing out from the lock screen erases the token and cached data', async 
   );
 });
 
+test('a session that the server has ended leads to Welcome', async () => {
+  await renderApp({
+    responses: { 'GET /accounts': new Refusal('SESSION_ENDED', { reason: 'other_device' }) },
+  });
+
+  expect(await screen.findByText('Open account')).toBeOnTheScreen();
+});
+
 test('a sign-out deletes temporary photos and statements', async () => {
   const deleteTemporaryFiles = jest.fn();
   await renderApp({ adapters: { files: { ...files, deleteTemporaryFiles } } });

@@ -1,5 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { createQuote } from '../../../dev/api/responses';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createQuote, createTransaction } from '../../../dev/api/responses';
 import { answerInTurn, Refusal } from '../../../dev/api/server';
 import { useFakeDevice } from '../../../dev/devices/fakeDevice';
 import { enterPin, pressButton, renderApp } from '../../../dev/testing/renderApp';
@@ -65,6 +65,34 @@ test('a payment is not paid only once the server says so', async () => {
   await enterPin();
 
   expect(await screen.findByText('Not paid')).toBeOnTheScreen();
+});
+
+test('"Try again" resends the same idempotency key', async () => {
+  const api = await scanCode({
+    'POST /payments': answerInTurn(new Refusal('INTERNAL_ERROR'), createTransaction()),
+    'GET /payments/outcome': { payment: null, isQuotePayable: true },
+  });
+  const listKeys = () =>
+    api.requests
+      .filter(({ route }) => route === 'POST /payments')
+      .map(({ headers }) => headers['idempotency-key']);
+  await pressButton('Pay Rp25.000');
+  await enterPin();
+
+  await pressButton('Try again');
+  await enterPin();
+
+  await waitFor(() => expect(listKeys()).toHaveLength(2));
+  expect(listKeys()[1]).toBe(listKeys()[0]);
+});
+
+test('a confirmation cannot be paid offline', async () => {
+  await scanCode();
+  await screen.findByRole('button', { name: 'Pay Rp25.000', disabled: false });
+
+  await act(async () => useFakeDevice.setState({ isOnline: false }));
+
+  expect(screen.getByRole('button', { name: 'Pay Rp25.000' })).toBeDisabled();
 });
 
 test('the receipt is shared as a picture', async () => {
