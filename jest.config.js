@@ -20,6 +20,8 @@ module.exports = {
       testMatch: ['**/entry.test.tsx', '**/*.android.test.ts?(x)'],
     },
   ],
+  // The default leaves one core idle, which is half of a two-core CI machine.
+  maxWorkers: '100%',
   // The first render in a file also transforms React Native's lazily loaded modules.
   testTimeout: 120_000,
 };

@@ -1,9 +1,11 @@
 // `npm run bundle`: what can be checked of a phone build without Android's or Apple's tools.
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdirSync, readFileSync, statSync } from 'node:fs';
 import { dirname, join, relative } from 'node:path';
+import { promisify } from 'node:util';
 import logins from '../dev/logins.json';
 
+const PLATFORMS = ['android', 'ios'];
 const OUTPUT_DIRECTORY = '.cache/bundle';
 const MAX_CODE_BYTE_COUNT = 7_000_000;
 const DEVELOPMENT_PATH_PATTERN = /(^|\/)(dev|e2e)\/|node_modules\/react-(native-web|dom)\//;
@@ -17,10 +19,15 @@ const HERMESC_DIRECTORIES: Record<string, string> = {
   'darwin-arm64': 'osx-bin',
 };
 
-function runReactNative(...commandArguments: string[]): void {
-  execFileSync('node_modules/.bin/react-native', commandArguments, {
-    stdio: ['ignore', 'ignore', 'inherit'],
-  });
+const runCommand = promisify(execFile);
+
+async function runReactNative(
+  command: string,
+  options: Record<string, string> = {}
+): Promise<void> {
+  const flags = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
+  const { stderr } = await runCommand('node_modules/.bin/react-native', [command, ...flags]);
+  process.stderr.write(stderr);
 }
 
 function listSourcePaths(bundlePath: string): string[] {
@@ -50,7 +57,7 @@ function measureCode(bundlePath: string): number {
   return Buffer.byteLength(lines.filter((line) => !SURAH_MODULE_PATTERN.test(line)).join('\n'));
 }
 
-function compileBytecode(bundlePath: string): string {
+async function compileBytecode(bundlePath: string): Promise<string> {
   const directory = HERMESC_DIRECTORIES[`${process.platform}-${process.arch}`];
   if (!directory) {
     return 'not compiled on this host';
@@ -61,11 +68,14 @@ function compileBytecode(bundlePath: string): string {
     directory,
     'hermesc'
   );
-  execFileSync(
-    compilerPath,
-    ['-O', '-w', '-emit-binary', '-out', `${bundlePath}.hbc`, bundlePath],
-    { stdio: 'inherit' }
-  );
+  await runCommand(compilerPath, [
+    '-O',
+    '-w',
+    '-emit-binary',
+    '-out',
+    `${bundlePath}.hbc`,
+    bundlePath,
+  ]);
   return formatMegabytes(statSync(`${bundlePath}.hbc`).size);
 }
 
@@ -73,38 +83,34 @@ function formatMegabytes(byteCount: number): string {
   return `${(byteCount / 1e6).toFixed(1)} MB`;
 }
 
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
-runReactNative('config');
-for (const platform of ['android', 'ios']) {
+async function checkBundle(platform: string): Promise<void> {
   const bundlePath = join(OUTPUT_DIRECTORY, `${platform}.js`);
-  runReactNative(
-    'codegen',
-    '--platform',
+  await runReactNative('bundle', {
     platform,
-    '--outputPath',
-    join(OUTPUT_DIRECTORY, platform)
-  );
-  runReactNative(
-    'bundle',
-    '--platform',
-    platform,
-    '--dev',
-    'false',
-    '--minify',
-    'true',
-    '--entry-file',
-    'index.js',
-    '--bundle-output',
-    bundlePath,
-    '--sourcemap-output',
-    `${bundlePath}.map`
-  );
+    'dev': 'false',
+    'minify': 'true',
+    'entry-file': 'index.js',
+    'bundle-output': bundlePath,
+    'sourcemap-output': `${bundlePath}.map`,
+  });
   checkNoDevelopmentCode(bundlePath);
   const codeByteCount = measureCode(bundlePath);
   console.log(
-    `${platform}: ${formatMegabytes(codeByteCount)} without the Qur'an; bytecode with it: ${compileBytecode(bundlePath)}`
+    `${platform}: ${formatMegabytes(codeByteCount)} without the Qur'an; bytecode with it: ${await compileBytecode(bundlePath)}`
   );
   if (codeByteCount > MAX_CODE_BYTE_COUNT) {
     throw new Error(`${bundlePath} exceeds ${MAX_CODE_BYTE_COUNT} bytes without the Qur'an`);
   }
 }
+
+async function checkPhoneBuild(): Promise<void> {
+  mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  await runReactNative('config');
+  for (const platform of PLATFORMS) {
+    await runReactNative('codegen', { platform, outputPath: join(OUTPUT_DIRECTORY, platform) });
+  }
+  // In parallel, since hermesc uses one core, as does Metro on a two-core machine.
+  await Promise.all(PLATFORMS.map(checkBundle));
+}
+
+void checkPhoneBuild();
