@@ -1,7 +1,7 @@
 import type { Account, Quote, Schemas, Transaction } from '../../src/services/api';
 import type { CannedResponses } from './server';
 
-export const savingsAccount: Account = {
+const savingsAccount: Account = {
   id: 'savings-account',
   number: '7120458831',
   type: 'savings',
@@ -10,7 +10,7 @@ export const savingsAccount: Account = {
   openedAt: '2026-01-05T03:00:00Z',
 };
 
-export const qrMerchant: Schemas['QrMerchant'] = {
+const qrMerchant: Schemas['QrMerchant'] = {
   merchantName: 'Kedai Ranum',
   merchantCity: 'Sukabumi',
   merchantPan: '936009990000000001',

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
 export type Language = 'id' | 'en';
-export type ThemePreference = 'dark' | 'light' | 'system';
+type ThemePreference = 'dark' | 'light' | 'system';
 
 interface Preferences {
   /** Null follows the device. */

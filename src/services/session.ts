@@ -6,7 +6,7 @@ import type { SecureStorage } from './device/secureStorage';
 
 export type SessionEndReason = 'signed_out' | 'other_device' | 'credentials_changed' | 'expired';
 
-export interface Session {
+interface Session {
   accessToken: string;
   scope: 'banking' | 'onboarding';
 }

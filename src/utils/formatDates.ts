@@ -15,7 +15,7 @@ moment.defineLocale('id', {
 moment.locale('en');
 
 /** An ISO instant, a `YYYY-MM-DD` business date or epoch milliseconds. */
-export type DateInput = string | number;
+type DateInput = string | number;
 
 /** Returns the moment in WIB and in the app's language, whatever the phone's zone. */
 export function toBankTime(value: DateInput = getCurrentTime()): Moment {

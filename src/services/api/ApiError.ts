@@ -1,7 +1,7 @@
 import type { Schemas } from './types';
 
 /** `NO_ANSWER` covers a timeout, a lost connection and a reply that is not the API's own. */
-export type ErrorCode = Schemas['ErrorResponse']['code'] | 'NO_ANSWER';
+type ErrorCode = Schemas['ErrorResponse']['code'] | 'NO_ANSWER';
 
 export class ApiError extends Error {
   constructor(

@@ -13,7 +13,7 @@ export function setApiUrl(apiUrl: string): void {
   httpClient.defaults.baseURL = apiUrl;
 }
 
-type TransferOptions = Pick<AxiosRequestConfig, 'onUploadProgress' | 'responseType' | 'timeout'>;
+type TransferOptions = Pick<AxiosRequestConfig, 'onUploadProgress' | 'timeout'>;
 
 interface UntypedOptions extends TransferOptions {
   path?: Record<string, string | number>;

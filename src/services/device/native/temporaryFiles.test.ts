@@ -4,14 +4,14 @@ import { installNativeModules } from '../../../../dev/testing/nativeModules';
 const ENTRY_NAMES = {
   '/cache': ['Download', 'Snapshots', 'statement.pdf', 'Cache.db'],
   '/cache/Download': ['receipt.png'],
-  '/tmp': ['id-card.JPG'],
+  '/temporary': ['id-card.JPG'],
 };
 
 installNativeModules({
   ReactNativeFs: {
     getConstants: () => ({
       CachesDirectoryPath: '/cache',
-      TemporaryDirectoryPath: '/tmp',
+      TemporaryDirectoryPath: '/temporary',
       FileTypeDirectory: 'directory',
     }),
     // Rejects for /cache/Snapshots, which has no entry.
@@ -32,6 +32,6 @@ test('only images and PDFs are deleted, despite an unreadable subdirectory', asy
   expect(NativeModules.ReactNativeFs.unlink.mock.calls.flat().sort()).toEqual([
     '/cache/Download/receipt.png',
     '/cache/statement.pdf',
-    '/tmp/id-card.JPG',
+    '/temporary/id-card.JPG',
   ]);
 });
