@@ -90,6 +90,18 @@ test('five minutes in the background lock the app, whatever the wall clock shows
   expect(await screen.findByText(LOCK_TEXT)).toBeOnTheScreen();
 });
 
+test('the QR camera stops while the app is locked', async () => {
+  const QrScanner = jest.fn(() => null);
+  await renderApp({ adapters: { ...adapters, QrScanner } });
+  await pressButton('QR Pay');
+  await waitFor(() => expect(QrScanner).toHaveBeenCalled());
+  useFakeDeviceLock.setState({ mode: 'refuses' });
+
+  await leaveApp(6);
+
+  expect(QrScanner.mock.lastCall[0].isActive).toBe(false);
+});
+
 test('a device lock added since the last unlock counts only after the PIN', async () => {
   await AsyncStorage.setItem('keychain.isDeviceLockUntrusted', 'true');
   await renderApp({ adapters, responses: { 'POST /pin/verify': undefined } });

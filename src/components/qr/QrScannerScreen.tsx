@@ -6,6 +6,7 @@ import { ActivityIndicator } from 'react-native-paper';
 import { useIsAppActive } from '../../hooks/useIsAppActive';
 import { usePermission } from '../../hooks/usePermission';
 import { useDevice } from '../../services/device';
+import { useSession } from '../../services/session';
 import { applyOpacity, DarkSurfaceContext, palettes, spacing } from '../../theme';
 import {
   Button,
@@ -31,12 +32,13 @@ export function QrScannerScreen() {
   const [cameraError, setCameraError] = useState<Error | null>(null);
   const isFocused = useIsFocused();
   const isAppActive = useIsAppActive();
+  const isLocked = useSession((state) => state.isLocked);
   const hasCamera = permission.status === 'granted' && !cameraError;
 
   const camera = (
     <>
       <QrScanner
-        isActive={isFocused && isAppActive}
+        isActive={isFocused && isAppActive && !isLocked}
         isTorchOn={isTorchOn}
         onScan={handleScan}
         onError={setCameraError}
