@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   Button,
   Card,
+  Column,
   ErrorNotice,
   FieldFrame,
   ListRow,
@@ -45,26 +46,28 @@ export function IncomeDocumentField<Values extends FieldValues, Output>({
       )}
       <UploadStatus upload={upload} />
       <ErrorNotice error={pickError} />
-      <Row>
+      <Column gap="md">
+        <Row>
+          <Button
+            {...buttonProps}
+            icon="paperclip"
+            label={t('financing.applications.form.pickFile')}
+            onPress={pickDocument}
+          />
+          <Button
+            {...buttonProps}
+            icon="camera-outline"
+            label={t('financing.applications.form.takePhoto')}
+            onPress={() => setIsCapturing(true)}
+          />
+        </Row>
         <Button
           {...buttonProps}
-          icon="paperclip"
-          label={t('financing.applications.form.pickFile')}
-          onPress={pickDocument}
+          icon="image-outline"
+          label={t('financing.applications.form.pickPhoto')}
+          onPress={pickPhoto}
         />
-        <Button
-          {...buttonProps}
-          icon="camera-outline"
-          label={t('financing.applications.form.takePhoto')}
-          onPress={() => setIsCapturing(true)}
-        />
-      </Row>
-      <Button
-        {...buttonProps}
-        icon="image-outline"
-        label={t('financing.applications.form.pickPhoto')}
-        onPress={pickPhoto}
-      />
+      </Column>
     </FieldFrame>
   );
 }
