@@ -12,11 +12,11 @@ function setPhotoPickerResponse(response) {
 
 test('a chosen photo becomes a local file', async () => {
   setPhotoPickerResponse({
-    assets: [{ uri: 'file:///cache/a.png', fileName: 'a.png', type: 'image/png' }],
+    assets: [{ uri: 'content://photos/a.png', fileName: 'a.png', type: 'image/png' }],
   });
 
   expect(await files.pickPhoto()).toEqual({
-    uri: 'file:///cache/a.png',
+    uri: 'content://photos/a.png',
     name: 'a.png',
     mimeType: 'image/png',
   });
