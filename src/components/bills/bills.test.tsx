@@ -3,6 +3,9 @@ import { billResponses, createBillInquiry, createBillQuote } from '../../../dev/
 import { answerInTurn, Refusal } from '../../../dev/api/server';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 
+// A clock's tick between two steps would update state outside `act`.
+jest.mock('../../hooks/useNow', () => ({ useNow: () => Date.now() }));
+
 async function continueWithSavedStudent(responses) {
   const api = await renderApp({ responses: { ...billResponses, ...responses } });
   await pressButton('Bills');

@@ -9,7 +9,7 @@ export function DetailList({ items }: { items: DetailItem[] }) {
   return (
     <Column gap="sm">
       {items.map(({ label, value, color, isNested }, index) => (
-        <Row key={index} align="flex-start" justify="flex-end" style={styles.row}>
+        <Row key={index} align="flex-start" justify="flex-end" isWrapping>
           <Text color="textMuted" style={[styles.label, isNested && styles.nested]}>
             {label}
           </Text>
@@ -23,7 +23,6 @@ export function DetailList({ items }: { items: DetailItem[] }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexWrap: 'wrap', rowGap: 0 },
   label: { flexGrow: 1, flexBasis: '32%' },
   nested: { paddingLeft: spacing.md },
   value: { maxWidth: '100%' },

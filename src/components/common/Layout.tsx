@@ -14,8 +14,18 @@ export function Column({ gap, align, justify, isFlexible, style, ...props }: Sta
   return <View style={[layout, isFlexible && styles.flexible, style]} {...props} />;
 }
 
-export function Row({ gap = 'md', align = 'center', style, ...props }: StackProps) {
-  return <Column gap={gap} align={align} style={[styles.row, style]} {...props} />;
+interface RowProps extends StackProps {
+  /** Moves a child that does not fit onto the next line, with no gap between the lines. */
+  isWrapping?: boolean;
+}
+
+export function Row({ gap = 'md', align = 'center', isWrapping, style, ...props }: RowProps) {
+  const rowStyle = [
+    styles.row,
+    isWrapping && [styles.wrapping, { columnGap: spacing[gap] }],
+    style,
+  ];
+  return <Column gap={isWrapping ? undefined : gap} align={align} style={rowStyle} {...props} />;
 }
 
 interface CardProps extends StackProps {
@@ -43,6 +53,7 @@ export function Divider() {
 const styles = StyleSheet.create({
   flexible: { flex: 1 },
   row: { flexDirection: 'row' },
+  wrapping: { flexWrap: 'wrap' },
   card: { padding: spacing.lg, borderRadius: radii.card },
   listCard: { paddingVertical: spacing.xs },
   divider: { height: 1 },

@@ -29,7 +29,7 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {props.leading ?? (icon && <IconBadge name={icon} tone={props.tone} />)}
-      <Row isFlexible style={styles.texts}>
+      <Row isFlexible isWrapping>
         <Column style={styles.description}>
           <Text variant="rowTitle" numberOfLines={2}>
             {title}
@@ -71,7 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   // A value that would leave the description less than its basis moves below it.
-  texts: { flexWrap: 'wrap', rowGap: 0 },
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 92 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
   value: { maxWidth: '100%' },
 });

@@ -83,7 +83,7 @@ export function BillCard({ bill, isSelected, isPayable, onToggle, amountField }:
         color={isSelected ? 'accent' : 'textMuted'}
       />
       <Column isFlexible>
-        <Row gap="sm" align="flex-start" style={styles.titleRow}>
+        <Row gap="sm" align="flex-start" isWrapping>
           <Text variant="rowTitle" style={styles.title}>
             {getItemTitle(bill)}
           </Text>
@@ -120,7 +120,6 @@ export function BillCard({ bill, isSelected, isPayable, onToggle, amountField }:
 const styles = StyleSheet.create({
   card: { padding: 0, borderWidth: 1 },
   heading: { padding: 14 },
-  titleRow: { flexWrap: 'wrap', rowGap: 0 },
   title: { flexGrow: 1, flexShrink: 1, flexBasis: 104 },
   body: { paddingHorizontal: 14, paddingBottom: 14 },
 });

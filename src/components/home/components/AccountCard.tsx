@@ -67,7 +67,7 @@ export function AccountCard({ account, fetchedAt, width }: AccountCardProps) {
         </Row>
         <Amount value={isRevealed ? account.balance : null} />
       </Touchable>
-      <Row justify="space-between" gap="sm" style={styles.footer}>
+      <Row justify="space-between" gap="sm" isWrapping>
         <Touchable
           aria-label={t('home.copyAccountNumber', { accountNumber: account.number })}
           onPress={() => copyText(account.number)}
@@ -87,7 +87,6 @@ export function AccountCard({ account, fetchedAt, width }: AccountCardProps) {
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.sm },
   balance: { gap: spacing.lg },
-  footer: { flexWrap: 'wrap', rowGap: 0 },
   pill: { maxWidth: '100%', paddingVertical: 11 },
   number: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: MIN_TOUCH_SIZE },
 });

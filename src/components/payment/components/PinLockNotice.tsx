@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../hooks/useProfile';
 import { Notice } from '../../common';
 import { usePinLock } from '../hooks/usePinLock';
 
-export function PinLockNotice() {
+function PinLockCountdown() {
   const { t } = useTranslation();
   const lockedUntil = usePinLock();
   return lockedUntil ? (
@@ -12,4 +13,9 @@ export function PinLockNotice() {
       text={t('common.errors.PIN_LOCKED', { lockedUntil })}
     />
   ) : null;
+}
+
+/** Runs no timer unless the profile has a lock. */
+export function PinLockNotice() {
+  return useProfile().data?.lockedUntil ? <PinLockCountdown /> : null;
 }
