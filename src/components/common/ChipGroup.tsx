@@ -37,7 +37,11 @@ export function ChipGroup<Value extends string | number>({
             getChoiceStyle(colors, option.value === value),
           ]}
         >
-          <Text variant="label" color={option.value === value ? 'accent' : 'textSecondary'}>
+          <Text
+            variant="label"
+            color={option.value === value ? 'accent' : 'textSecondary'}
+            style={isGrid && styles.cellLabel}
+          >
             {option.label}
           </Text>
         </Touchable>
@@ -49,6 +53,7 @@ export function ChipGroup<Value extends string | number>({
 const styles = StyleSheet.create({
   group: { flexWrap: 'wrap' },
   cell: { minWidth: '31%', paddingHorizontal: 2 },
+  cellLabel: { fontSize: 13 },
   chip: {
     flexGrow: 1,
     minHeight: MIN_TOUCH_SIZE,
