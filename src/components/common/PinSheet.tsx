@@ -20,7 +20,7 @@ export function PinPrompt({ subtitle, ...padProps }: PinPromptProps) {
         <Text variant="header" align="center" role="heading">
           {t('common.pin.enter')}
         </Text>
-        <Text color="textMuted" align="center" numberOfLines={2}>
+        <Text color="textMuted" align="center">
           {subtitle}
         </Text>
       </Column>
