@@ -70,7 +70,7 @@ SAMPLE_BILLERS: dict[str, tuple[BillerCategory, str, str | None, int]] = {
     LONG_NAME_SCHOOL_CODE: (
         BillerCategory.EDUCATION,
         "Yayasan Pendidikan Islam Terpadu Sekolah Tinggi Ilmu Kesehatan dan Kedokteran "
-        "Mutiara Cendekia Utama",
+        "Mutiara Pancaran Utama",
         "Kabupaten Penukal Abab Lematang Ilir",
         10_000,
     ),
