@@ -23,9 +23,17 @@ test('console pages', async ({ page: phonePage, bank }) => {
   const screenshotNames = {
     'Rates, fees and limits': 'settings',
     'Audit log': 'audit-log',
+    'Trial balance': 'trial-balance',
+    'Reconciliation': 'reconciliation',
+    'Change password': 'change-password',
     'Staff': 'staff',
     'Institutions': 'institutions',
+    'New institution': 'institution-form',
     'Hajj and umrah packages': 'pilgrimage-packages',
+    'New package': 'pilgrimage-package-form',
+    'Promotions': 'promotions',
+    'Vehicle dealers': 'financing-dealers',
+    'New dealer': 'dealer-form',
     'Campaigns': 'campaigns',
     'New campaign': 'campaign-form',
     'Institution balances': 'institution-balances',
@@ -35,4 +43,21 @@ test('console pages', async ({ page: phonePage, bank }) => {
     await openLink(linkName);
     await captureConsole(page, screenshotName);
   }
+
+  for (const path of ['funds/new', 'staff/new']) {
+    await page.goto(`/console/${path}`);
+    await captureConsole(page, path.replace('/', '-'));
+  }
+});
+
+test('console refusals', async ({ page: phonePage, bank }) => {
+  const page = await openConsole(phonePage, bank);
+  await page.goto('/console/bond-series/new');
+  await page.locator('main form').evaluate((form: HTMLFormElement) => form.submit());
+  await expect(page.locator('.field-error').first()).toBeVisible();
+  await captureConsole(page, 'form-errors');
+  await page.goto('/console/customers?search=nobody');
+  await captureConsole(page, 'customer-search-empty');
+  await page.goto('/console/customers/00000000-0000-0000-0000-000000000000');
+  await captureConsole(page, 'not-found');
 });

@@ -65,5 +65,6 @@ export async function captureApp(page: Page, name: string): Promise<void> {
 export async function captureConsole(page: Page, name: string): Promise<void> {
   if (process.env.SCREENSHOTS) {
     await page.screenshot({ path: `screenshots/console/${name}.png`, fullPage: true });
+    await recordAccessibilityFindings(page, `console/${name}`);
   }
 }

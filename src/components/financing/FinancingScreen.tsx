@@ -3,7 +3,16 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { invalidatePath } from '../../services/api';
 import { formatRate } from '../../utils/formatNumbers';
-import { Card, ListRow, QueryView, Screen, SectionHeader, Skeleton, SkeletonRows } from '../common';
+import {
+  Card,
+  ListRow,
+  Notice,
+  QueryView,
+  Screen,
+  SectionHeader,
+  Skeleton,
+  SkeletonRows,
+} from '../common';
 import { ApplicationRow } from './applications/components/ApplicationRow';
 import { FinancingRow } from './components/FinancingRow';
 import { PawnPromotion } from './components/PawnPromotion';
@@ -12,6 +21,8 @@ import type { Catalog } from './types';
 import { FORM_SCREENS, PRODUCT_STYLES } from './utils/products';
 
 const SHOWN_FINANCING_COUNT = 5;
+/** The server allows one open application for each product. */
+const MAX_OPEN_APPLICATION_COUNT = Object.keys(FORM_SCREENS).length;
 
 function ProductList({ catalog }: { catalog: Catalog }) {
   const { t } = useTranslation();
@@ -44,13 +55,15 @@ export function FinancingScreen() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const catalogQuery = useCatalog();
-  const applications = useApiQuery('/financing/applications', { query: { isOpen: true } }).data
-    ?.items;
-  const financings = useApiQuery(
+  const applications = useApiQuery('/financing/applications', {
+    query: { isOpen: true, limit: MAX_OPEN_APPLICATION_COUNT },
+  }).data?.items;
+  const financingsQuery = useApiQuery(
     '/financing/financings',
     { query: { limit: SHOWN_FINANCING_COUNT } },
     { isPersisted: true }
-  ).data?.items;
+  );
+  const financings = financingsQuery.data?.items;
   const skeleton = (
     <>
       <Skeleton height={170} />
@@ -72,6 +85,14 @@ export function FinancingScreen() {
             ))}
           </Card>
         </>
+      )}
+      {/* Without a catalogue, the error state below covers both queries. */}
+      {financingsQuery.isLoadingError && catalogQuery.isSuccess && (
+        <Notice
+          tone="error"
+          text={t('financing.hub.financingsFailed')}
+          action={{ label: t('common.tryAgain'), onPress: financingsQuery.refetch }}
+        />
       )}
       {!!financings?.length && (
         <>

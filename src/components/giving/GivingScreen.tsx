@@ -55,7 +55,6 @@ export function GivingScreen({ navigation }: RootScreenProps<'Giving'>) {
         }
         renderItem={({ item }) => (
           <Touchable
-            role="button"
             style={styles.item}
             onPress={() => navigation.navigate('Campaign', { campaignId: item.id })}
           >

@@ -1,8 +1,10 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { pickText } from '../../i18n';
+import { spacing } from '../../theme';
 import { formatRupiah } from '../../utils/formatNumbers';
 import {
   Card,
@@ -15,9 +17,11 @@ import {
   Row,
   Screen,
   SegmentedTabs,
+  Skeleton,
   StateMessage,
   Text,
   Touchable,
+  useRefreshControl,
 } from '../common';
 import { describeDeparture, PackageSheet, type PilgrimagePackage } from './components/PackageSheet';
 
@@ -26,7 +30,7 @@ const KINDS = ['umrah', 'hajj'] as const;
 function PackageCard({ item, onPress }: { item: PilgrimagePackage; onPress: () => void }) {
   const { t } = useTranslation();
   return (
-    <Touchable role="button" onPress={onPress}>
+    <Touchable onPress={onPress} style={styles.item}>
       <Card gap="md">
         <Row>
           <IconBadge name="mosque-outline" tone="gold" size={48} />
@@ -62,34 +66,46 @@ export function PilgrimagePackagesScreen() {
   const [kind, setKind] = useState<PilgrimagePackage['kind']>('umrah');
   const [openPackage, setOpenPackage] = useState<PilgrimagePackage>();
   const packages = query.data?.items.filter((item) => item.kind === kind) ?? [];
+  const refreshControl = useRefreshControl(query.refetch);
   return (
-    <Screen title={t('hajj.packages.title')} onRefresh={query.refetch}>
-      <SegmentedTabs
-        options={KINDS.map((value) => ({ value, label: t(`hajj.packages.kinds.${value}`) }))}
-        value={kind}
-        onChange={setKind}
-      />
-      <QueryView query={query}>
-        {() =>
-          packages.length === 0 ? (
-            <StateMessage
-              icon="airplane"
-              title={t('hajj.packages.emptyTitle')}
-              text={t('hajj.packages.emptyText')}
-            />
-          ) : (
-            <>
-              {packages.map((item) => (
-                <PackageCard key={item.id} item={item} onPress={() => setOpenPackage(item)} />
-              ))}
-              <Notice text={t('hajj.packages.disclaimer')} />
-            </>
-          )
+    <Screen title={t('hajj.packages.title')} layout="fill">
+      <FlashList
+        data={packages}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item }) => <PackageCard item={item} onPress={() => setOpenPackage(item)} />}
+        ListHeaderComponent={
+          <SegmentedTabs
+            options={KINDS.map((value) => ({ value, label: t(`hajj.packages.kinds.${value}`) }))}
+            value={kind}
+            onChange={setKind}
+          />
         }
-      </QueryView>
+        ListHeaderComponentStyle={styles.item}
+        ListEmptyComponent={
+          <QueryView query={query} skeleton={<Skeleton height={170} />}>
+            {() => (
+              <StateMessage
+                icon="airplane"
+                title={t('hajj.packages.emptyTitle')}
+                text={t('hajj.packages.emptyText')}
+              />
+            )}
+          </QueryView>
+        }
+        ListFooterComponent={
+          packages.length ? <Notice text={t('hajj.packages.disclaimer')} /> : null
+        }
+        refreshControl={refreshControl}
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.content}
+      />
       {openPackage && <PackageSheet item={openPackage} onClose={() => setOpenPackage(undefined)} />}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ facts: { flexWrap: 'wrap' } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  item: { marginBottom: spacing.lg },
+  facts: { flexWrap: 'wrap' },
+});

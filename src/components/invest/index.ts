@@ -18,9 +18,6 @@ import { GoldTradeScreen } from './gold/GoldTradeScreen';
 import { goldPresenters } from './gold/presenters';
 import { InvestScreen } from './portfolio/InvestScreen';
 
-export { GoldPriceCard } from './gold/GoldPriceCard';
-export { useGoldHolding, useGoldPrice } from './gold/useGold';
-
 export const investFeature: AppFeature = {
   tab: { name: 'Invest', icon: 'chart-box-outline', activeIcon: 'chart-box', Screen: InvestScreen },
   screens: {

@@ -1,6 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createGoldQuote, goldPrice, goldResponses } from '../../../dev/api/gold';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
+import { queryClient } from '../../services/api';
+import * as formatNumbers from '../../utils/formatNumbers';
 
 async function press(findElement) {
   const element = await findElement;
@@ -22,6 +24,14 @@ async function quoteHalfGram(responses = {}) {
   await pressButton('Continue');
   return api;
 }
+
+// Countdowns tick on real timers, also between a test's awaits, so their updates need `act`.
+const { setInterval: setRealInterval } = globalThis;
+beforeEach(() => {
+  jest
+    .spyOn(globalThis, 'setInterval')
+    .mockImplementation((onTick, delay) => setRealInterval(() => act(() => void onTick()), delay));
+});
 
 test('the portfolio chart has a text equivalent', async () => {
   await openInvestTab();
@@ -64,4 +74,34 @@ test('an expired gold quote renews itself and shows the new price', async () => 
   await quoteHalfGram({ 'POST /gold/quotes': () => quotes.shift() });
 
   expect(await screen.findByRole('button', { name: 'Pay Rp1.100.000' })).toBeOnTheScreen();
+});
+
+test('a tick of the price countdown does not render the product list', async () => {
+  await openInvestTab();
+  const countdown = await screen.findByText(/^[01]:\d\d$/);
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+  const initialText = countdown.props.children;
+  // The list's gold row formats its grams on each render.
+  const formatSpy = jest.spyOn(formatNumbers, 'formatGrams');
+
+  await waitFor(() => expect(countdown.props.children).not.toBe(initialText));
+
+  expect(formatSpy).not.toHaveBeenCalled();
+});
+
+test('a list of 200 funds mounts at most 60 rows', async () => {
+  const items = Array.from({ length: 200 }, (_, index) => ({
+    id: `${index}`,
+    name: 'Kas Amanah',
+    type: 'money_market',
+    riskLevel: 'conservative',
+    yearReturn: null,
+    position: null,
+    isOnSale: true,
+  }));
+  await openInvestTab({ 'GET /funds': { riskProfile: null, items } });
+
+  await pressButton(/^Mutual funds/);
+
+  expect((await screen.findAllByText('Kas Amanah')).length).toBeLessThanOrEqual(60);
 });

@@ -59,8 +59,7 @@ export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
           key={start.listKey}
           surah={surah}
           text={textQuery.data}
-          firstAyahNumber={start.ayahNumber}
-          onOpenAyah={openAyah}
+          initialAyahNumber={start.ayahNumber}
           arabicFontSize={arabicFontSize}
         />
       ) : (

@@ -5,7 +5,7 @@ import type { Schemas } from '../../services/api';
 import { getCurrentTime } from '../../services/clock';
 
 export type PrayerSetting = Schemas['PrayerSettingData'];
-export type QuranBookmark = Schemas['QuranBookmarkData'];
+type QuranBookmark = Schemas['QuranBookmarkData'];
 
 interface WorshipState {
   prayerSetting: PrayerSetting;

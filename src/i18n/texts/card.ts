@@ -27,14 +27,14 @@ export const card = {
     },
     asOf: {
       en: 'These figures are as of {{syncedAt, instant}}.',
-      id: 'Angka ini per {{syncedAt, instant}}.',
+      id: 'Data terakhir diperbarui {{syncedAt, instant}}.',
     },
   },
   issued: {
     title: { en: 'Activate your card', id: 'Aktifkan kartu Anda' },
     text: {
       en: 'Have the card at hand. You need its number, its expiry date and a code that we send by SMS.',
-      id: 'Siapkan kartu Anda. Yang dibutuhkan: nomor kartu, masa berlaku, dan kode yang kami kirim lewat SMS.',
+      id: 'Siapkan kartu Anda. Anda perlu nomor kartu, masa berlaku, dan kode yang kami kirim lewat SMS.',
     },
     action: { en: 'Activate card', id: 'Aktifkan kartu' },
   },
@@ -82,7 +82,7 @@ export const card = {
     payEarly: { en: 'Pay early', id: 'Bayar lebih awal' },
   },
   freeze: { en: 'Freeze', id: 'Bekukan' },
-  unfreeze: { en: 'Unfreeze', id: 'Buka kartu' },
+  unfreeze: { en: 'Unfreeze', id: 'Buka pembekuan' },
   unfreezePrompt: { en: 'To unfreeze your card', id: 'Untuk membuka pembekuan kartu' },
   transactions: {
     title: { en: 'Card transactions', id: 'Transaksi kartu' },
@@ -164,8 +164,8 @@ export const card = {
     },
     change: { en: 'Change card PIN', id: 'Ubah PIN kartu' },
     prompt: {
-      en: 'Your Wafira PIN, to change the card PIN',
-      id: 'PIN Wafira Anda, untuk mengubah PIN kartu',
+      en: 'Use your Wafira PIN to change the card PIN',
+      id: 'Gunakan PIN Wafira untuk mengubah PIN kartu',
     },
     changed: { en: 'Card PIN changed', id: 'PIN kartu sudah diubah' },
   },
@@ -191,14 +191,14 @@ export const card = {
       title: { en: "Late payment (ta'widh)", id: "Keterlambatan (ta'widh)" },
       text: {
         en: 'At most this much, to cover the real cost of collection.',
-        id: 'Paling banyak sebesar ini, untuk mengganti biaya penagihan yang nyata.',
+        id: 'Batas maksimal, sebagai pengganti biaya riil penagihan.',
       },
     },
     minimum: {
       title: { en: 'Minimum payment', id: 'Pembayaran minimum' },
       text: {
         en: 'Of the bill, and at least {{minPaymentFloor, rupiah}}.',
-        id: 'Dari tagihan, paling sedikit {{minPaymentFloor, rupiah}}.',
+        id: 'Dari total tagihan, minimal {{minPaymentFloor, rupiah}}.',
       },
     },
     kafalah: {
@@ -234,7 +234,7 @@ export const card = {
     },
     CARD_STATE_INVALID: {
       en: "The card's status does not allow this now.",
-      id: 'Status kartu saat ini tidak memungkinkan tindakan ini.',
+      id: 'Ini belum bisa dilakukan dengan status kartu saat ini.',
     },
     CARD_NOTHING_DUE: {
       en: 'There is nothing to pay now.',

@@ -17,15 +17,15 @@ export const financing = {
   productWithGrams: { en: '{{product}} {{grams, grams}}', id: '{{product}} {{grams, grams}}' },
   hub: {
     pawnTitle: {
-      en: 'Cash today, and the gold stays yours',
+      en: 'Get cash, and the gold stays yours',
       id: 'Dana cair, emas tetap milik Anda',
     },
     pawnText: {
       en: 'Borrow up to {{rate}} of its value. See every cost before you sign.',
       id: 'Pinjam hingga {{rate}} dari nilainya. Semua biaya terlihat sebelum akad.',
     },
-    pawnAction: { en: 'Work out my cash', id: 'Hitung dana saya' },
-    apply: { en: 'Apply', id: 'Ajukan' },
+    pawnAction: { en: 'Work out my cash', id: 'Hitung pinjaman' },
+    apply: { en: 'Apply for financing', id: 'Ajukan pembiayaan' },
     gold_instalment: {
       en: '{{downPaymentRate}} down, margin {{marginRate}} a year',
       id: 'Uang muka {{downPaymentRate}}, margin {{marginRate}} per tahun',
@@ -38,11 +38,19 @@ export const financing = {
       en: 'Car or motorcycle, margin {{marginRate}} a year',
       id: 'Mobil atau motor, margin {{marginRate}} per tahun',
     },
+    financingsFailed: {
+      en: 'Your financings and their due dates could not be loaded.',
+      id: 'Pembiayaan Anda dan tanggal jatuh temponya belum bisa dimuat.',
+    },
     inProgress: { en: 'In progress', id: 'Sedang diproses' },
     applicationsHint: { en: 'Statuses and signed terms', id: 'Status dan ketentuan akad' },
     financingsHint: { en: 'Schedules and due dates', id: 'Jadwal dan jatuh tempo' },
   },
-  overdue: { en: '{{dayCount}} d overdue', id: 'Terlambat {{dayCount}} hari' },
+  oneDay: { en: '1 day', id: '1 hari' },
+  days: { en: '{{dayCount}} days', id: '{{dayCount}} hari' },
+  overdue: { en: '{{duration}} overdue', id: 'Terlambat {{duration}}' },
+  remaining: { en: '{{duration}} left', id: '{{duration}} lagi' },
+  dueToday: { en: 'Due today', id: 'Jatuh tempo hari ini' },
   dueOn: { en: 'Due {{date, date}}', id: 'Jatuh tempo {{date, date}}' },
   terms: {
     pricePerGram: { en: 'Price per gram', id: 'Harga per gram' },
@@ -86,7 +94,7 @@ export const financing = {
     },
     FINANCING_CAP_EXCEEDED: {
       en: 'You can finance up to {{maximum, rupiah}} more with this product.',
-      id: 'Sisa batas Anda untuk produk ini {{maximum, rupiah}}.',
+      id: 'Sisa plafon Anda untuk produk ini {{maximum, rupiah}}.',
     },
     INCOME_LIMIT_EXCEEDED: {
       en: 'With your income the instalment can be at most {{maximum, rupiah}}. Apply for less or a longer tenor.',

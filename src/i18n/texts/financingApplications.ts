@@ -44,7 +44,7 @@ export const financingApplications = {
   viewOpen: { en: 'See the application', id: 'Lihat pengajuan' },
   form: {
     submit: { en: 'Submit application', id: 'Kirim pengajuan' },
-    grams: { en: 'Weight in grams', id: 'Berat dalam gram' },
+    grams: { en: 'Weight in grams', id: 'Berat emas (gram)' },
     minimum: { en: 'Minimum', id: 'Minimal' },
     minimumDownPayment: {
       en: 'Leave it empty to pay the minimum of {{rate}}.',
@@ -87,7 +87,7 @@ export const financingApplications = {
       id: 'Slip gaji atau rekening koran. PDF atau foto, maks. 10\u00a0MB.',
     },
     documentRequired: { en: 'Add your income document.', id: 'Lampirkan bukti penghasilan Anda.' },
-    documentUploaded: { en: 'Uploaded', id: 'Terunggah' },
+    documentUploaded: { en: 'Uploaded', id: 'Sudah diunggah' },
     earlierDocument: { en: 'From your last application', id: 'Dari pengajuan sebelumnya' },
     photo: { en: 'Photo of the document', id: 'Foto dokumen' },
     pickFile: { en: 'Choose file', id: 'Pilih berkas' },

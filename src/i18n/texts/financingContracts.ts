@@ -10,7 +10,7 @@ export const financingContracts = {
   emptyClosedTitle: { en: 'Nothing closed yet', id: 'Belum ada yang selesai' },
   emptyClosedText: {
     en: 'Financings that you have paid off stay readable here.',
-    id: 'Pembiayaan yang sudah lunas tetap bisa dibaca di sini.',
+    id: 'Pembiayaan yang sudah lunas tetap bisa dilihat di sini.',
   },
   detailTitle: { en: 'Financing', id: 'Pembiayaan' },
   statuses: {
@@ -68,9 +68,9 @@ export const financingContracts = {
   schedule: { en: 'Schedule', id: 'Jadwal angsuran' },
   showSchedule: {
     en: 'Show all {{instalmentCount}} instalments',
-    id: 'Tampilkan {{instalmentCount}} angsuran',
+    id: 'Lihat semua {{instalmentCount}} angsuran',
   },
-  hideSchedule: { en: 'Show fewer', id: 'Tampilkan lebih sedikit' },
+  hideSchedule: { en: 'Show fewer', id: 'Ringkas jadwal' },
   paid: { en: 'Paid', id: 'Lunas' },
   late: { en: 'Overdue', id: 'Terlambat' },
   payments: {

@@ -1,6 +1,6 @@
 export const financingPawns = {
   holding: { en: 'Gold holding', id: 'Tabungan emas' },
-  grams: { en: 'Grams to pawn', id: 'Gram yang digadaikan' },
+  grams: { en: 'Grams to pawn', id: 'Berat yang digadaikan (gram)' },
   available: { en: 'You have {{grams, grams}} available.', id: 'Tersedia {{grams, grams}}.' },
   useAll: { en: 'All', id: 'Semua' },
   noGoldTitle: { en: 'No gold to pawn', id: 'Belum ada emas untuk digadaikan' },
@@ -66,7 +66,6 @@ export const financingPawns = {
   },
   redeemToday: { en: 'To get your gold back today', id: 'Biaya tebus hari ini' },
   owed: { en: 'Still owed after the sale', id: 'Sisa utang setelah penjualan' },
-  remainingDays: { en: '{{dayCount}} d left', id: '{{dayCount}} hari lagi' },
   unpaidFee: { en: 'Storage fee so far', id: 'Biaya titip berjalan' },
   nextFee: { en: 'Next storage fee', id: 'Biaya titip berikutnya' },
   saleWarning: {
@@ -90,13 +89,13 @@ export const financingPawns = {
   payPart: { en: 'Pay part', id: 'Bayar sebagian' },
   payPartHint: {
     en: 'Pays the storage fee first, then the loan',
-    id: 'Membayar biaya titip dulu, lalu pinjaman',
+    id: 'Untuk biaya titip dulu, lalu pinjaman',
   },
   amountToPay: { en: 'Amount to pay', id: 'Jumlah pembayaran' },
   renew: { en: 'Renew', id: 'Perpanjang' },
   renewHint: {
     en: 'Reappraise for another {{dayCount}} days',
-    id: 'Taksir ulang untuk {{dayCount}} hari lagi',
+    id: 'Taksir ulang untuk {{dayCount}} hari berikutnya',
   },
   renewableFrom: { en: 'Available from {{date, date}}', id: 'Tersedia mulai {{date, date}}' },
   debt: { en: 'Owed today', id: 'Utang hari ini' },
@@ -125,7 +124,7 @@ export const financingPawns = {
     newDueDate: { en: 'New due date', id: 'Jatuh tempo baru' },
     excessWarning: {
       en: 'Your gold now secures a smaller loan, so renewing also repays {{amount, rupiah}} of it.',
-      id: 'Nilai emas kini menjamin pinjaman yang lebih kecil, jadi perpanjangan ini juga melunasi {{amount, rupiah}} dari pinjaman.',
+      id: 'Taksiran baru hanya cukup untuk pinjaman yang lebih kecil, jadi perpanjangan ini sekaligus melunasi selisihnya, {{amount, rupiah}}.',
     },
     planWarning: {
       en: "This closes your instalment plan. Its gold becomes the pawn's security.",

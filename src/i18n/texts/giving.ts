@@ -24,7 +24,7 @@ export const giving = {
     id: 'Belum ada lembaga yang dapat menerima pembayaran ini. Silakan periksa lagi nanti.',
   },
   ofTarget: { en: 'of {{target, rupiah}}', id: 'dari {{target, rupiah}}' },
-  giftCount: { en: 'Gifts: {{giftCount}}', id: '{{giftCount}} kali dibantu' },
+  giftCount: { en: 'Gifts: {{giftCount}}', id: '{{giftCount}} donasi' },
   endsOn: { en: 'Until {{endsOn, date}}', id: 'Hingga {{endsOn, date}}' },
   noFee: {
     en: 'No fee. The whole amount goes to the institution.',
@@ -52,7 +52,7 @@ export const giving = {
       },
       income: {
         en: 'Due for each month in which your income reaches the nisab.',
-        id: 'Wajib pada setiap bulan ketika penghasilan Anda mencapai nisab.',
+        id: 'Wajib setiap bulan bila penghasilan Anda mencapai nisab.',
       },
     },
     rateOfAssets: { en: '{{rate}} of your wealth', id: '{{rate}} dari harta Anda' },
@@ -107,7 +107,7 @@ export const giving = {
       en: 'Keep the receipts: zakat paid to a licensed institution can reduce your taxable income.',
       id: 'Simpan buktinya: zakat melalui lembaga resmi dapat mengurangi penghasilan kena pajak.',
     },
-    emptyTitle: { en: 'No zakat paid yet', id: 'Belum ada zakat' },
+    emptyTitle: { en: 'No zakat paid yet', id: 'Belum ada riwayat zakat' },
     emptyText: {
       en: 'Zakat that you pay here is listed by year, with its receipts.',
       id: 'Zakat yang Anda bayar di sini tercatat per tahun beserta buktinya.',
@@ -120,7 +120,7 @@ export const giving = {
     },
     INSTITUTION_UNAVAILABLE: {
       en: 'This institution cannot receive this payment now. Choose another one.',
-      id: 'Lembaga ini sedang tidak dapat menerima pembayaran ini. Pilih lembaga lain.',
+      id: 'Lembaga ini sedang tidak bisa menerima pembayaran. Pilih lembaga lain.',
     },
     NISAB_UNAVAILABLE: {
       en: 'The gold price for the nisab is not available yet. Try again later.',

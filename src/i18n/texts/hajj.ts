@@ -6,7 +6,7 @@ export const hajj = {
     en: '{{balance, rupiah}} of {{target, rupiah}}',
     id: '{{balance, rupiah}} dari {{target, rupiah}}',
   },
-  progressLabel: { en: 'Progress to the registration deposit', id: 'Kemajuan menuju setoran awal' },
+  progressLabel: { en: 'Progress to the registration deposit', id: 'Progres setoran awal' },
   remaining: {
     en: '{{percentage}}% of the {{target, rupiah}} registration deposit',
     id: '{{percentage}}% dari setoran awal {{target, rupiah}}',
@@ -84,7 +84,7 @@ export const hajj = {
     title: { en: 'Scheduled savings', id: 'Setoran terjadwal' },
     invitation: {
       en: 'Save every month without having to remember',
-      id: 'Menabung tiap bulan tanpa perlu mengingat',
+      id: 'Menabung otomatis tiap bulan',
     },
     setUp: { en: 'Set up a schedule', id: 'Atur jadwal setoran' },
     active: { en: 'Active', id: 'Aktif' },
@@ -98,7 +98,7 @@ export const hajj = {
     targetDate: { en: 'Target reached', id: 'Target tercapai' },
     retryRule: {
       en: 'No fee. If your balance is too low, we try again on the next 3 days, then skip that month and tell you.',
-      id: 'Tanpa biaya. Jika saldo kurang, kami coba lagi 3 hari berikutnya, lalu melewati bulan itu dan memberi tahu Anda.',
+      id: 'Tanpa biaya. Jika saldo kurang, kami coba lagi selama 3 hari. Jika masih kurang, setoran bulan itu dilewati dan Anda kami beri tahu.',
     },
     retrying: {
       en: 'The deposit of {{dueDate, date}} did not go through. We try again on {{nextRun, date}}.',

@@ -26,7 +26,7 @@ export const invest = {
       en: '{{title}}: {{firstValue}} on {{firstDate, date}}, {{lastValue}} on {{lastDate, date}}. Lowest {{lowest}}, highest {{highest}}.',
       id: '{{title}}: {{firstValue}} pada {{firstDate, date}}, {{lastValue}} pada {{lastDate, date}}. Terendah {{lowest}}, tertinggi {{highest}}.',
     },
-    firstDay: { en: 'The chart grows from tomorrow', id: 'Grafik bertambah mulai besok' },
+    firstDay: { en: 'The chart grows from tomorrow', id: 'Perkembangannya terlihat mulai besok' },
   },
   principal: { en: 'Principal', id: 'Pokok' },
   tenor: { en: 'Tenor', id: 'Tenor' },

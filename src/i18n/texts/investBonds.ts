@@ -22,7 +22,7 @@ export const investBonds = {
   },
   netPerUnit: {
     en: 'a month after tax, per {{unit, rupiah}}',
-    id: 'per bulan setelah pajak, tiap {{unit, rupiah}}',
+    id: 'per bulan setelah pajak, untuk setiap {{unit, rupiah}}',
   },
   netCoupon: { en: 'Monthly coupon after tax', id: 'Imbalan bersih per bulan' },
   grossCoupon: { en: 'Coupon before tax', id: 'Imbalan sebelum pajak' },
@@ -38,14 +38,14 @@ export const investBonds = {
   couponsReceived: { en: 'Coupons received', id: 'Imbalan diterima' },
   units: { en: 'Units', id: 'Jumlah unit' },
   orderedUnits: { en: 'Units ordered', id: 'Unit dipesan' },
-  allottedUnits: { en: 'Units allotted', id: 'Unit terjatah' },
+  allottedUnits: { en: 'Units allotted', id: 'Unit diperoleh' },
   unitsHint: {
     en: '1 unit is {{unit, rupiah}}. Order {{minUnits}} to {{maxUnits}}.',
     id: '1 unit = {{unit, rupiah}}. Pesan {{minUnits}} sampai {{maxUnits}} unit.',
   },
   unitsError: {
     en: 'Enter whole units, from {{minUnits}} to {{maxUnits}}.',
-    id: 'Masukkan unit utuh, {{minUnits}} sampai {{maxUnits}}.',
+    id: 'Masukkan {{minUnits}} sampai {{maxUnits}} unit, tanpa desimal.',
   },
   forPrincipal: {
     en: 'On an investment of {{principal, rupiah}}',
@@ -64,7 +64,7 @@ export const investBonds = {
   },
   cancelWindow: {
     en: 'You can cancel for a full refund until the end of {{offerEnd, date}} (WIB). After that, the money is held until maturity.',
-    id: 'Pesanan bisa dibatalkan dengan dana kembali penuh hingga akhir {{offerEnd, date}} (WIB). Setelah itu, dana tertahan sampai jatuh tempo.',
+    id: 'Pesanan bisa dibatalkan dengan dana kembali penuh hingga {{offerEnd, date}} pukul 23.59 WIB. Setelah itu, dana baru kembali saat jatuh tempo.',
   },
   cancel: { en: 'Cancel order', id: 'Batalkan pesanan' },
   orderLabel: { en: 'Sukuk order', id: 'Pemesanan sukuk' },
@@ -74,13 +74,13 @@ export const investBonds = {
   couponTitle: { en: '{{code}} coupon {{number}}', id: 'Imbalan {{code}} ke-{{number}}' },
   dueDate: { en: 'Due date', id: 'Tanggal imbalan' },
   repayments: {
-    not_allotted: { en: 'Refund for units not allotted', id: 'Dana unit tidak terjatah' },
+    not_allotted: { en: 'Refund for units not allotted', id: 'Pengembalian sisa pesanan' },
     matured: { en: 'Sukuk principal', id: 'Pokok sukuk' },
   },
   noSeries: {
     title: { en: 'No series on offer', id: 'Belum ada seri' },
     text: {
-      en: 'The government issues new series several times a year. They appear here first.',
+      en: 'The government issues new series several times a year. Each one appears here.',
       id: 'Pemerintah menerbitkan seri baru beberapa kali setahun. Serinya akan tampil di sini.',
     },
   },
@@ -100,7 +100,7 @@ export const investBonds = {
     },
     allotment: {
       en: 'The order is debited now. Units that are not allotted are refunded in full. The principal returns at maturity and cannot be sold earlier through Wafira.',
-      id: 'Dana pesanan didebit sekarang. Unit yang tidak terjatah dikembalikan penuh. Pokok kembali saat jatuh tempo dan tidak bisa dijual lebih awal melalui Wafira.',
+      id: 'Dana pesanan didebit sekarang. Dana untuk unit yang tidak diperoleh saat penjatahan dikembalikan penuh. Pokok kembali saat jatuh tempo dan tidak bisa dijual lebih awal melalui Wafira.',
     },
   },
 };

@@ -51,11 +51,11 @@ export const investDeposits = {
   withdrawalLabel: { en: 'Early withdrawal', id: 'Pencairan lebih awal' },
   forfeitAmount: {
     en: 'You give up this month’s profit share, about {{amount, rupiah}}, due on {{date, date}}. Earlier months’ shares stay yours.',
-    id: 'Bagi hasil bulan berjalan, sekitar {{amount, rupiah}} untuk {{date, date}}, akan hangus. Bagi hasil bulan sebelumnya tetap milik Anda.',
+    id: 'Bagi hasil sekitar {{amount, rupiah}} yang dijadwalkan pada {{date, date}} akan hangus. Bagi hasil bulan sebelumnya tetap milik Anda.',
   },
   forfeit: {
     en: 'You give up this month’s profit share, due on {{date, date}}. Earlier months’ shares stay yours.',
-    id: 'Bagi hasil bulan berjalan untuk {{date, date}} akan hangus. Bagi hasil bulan sebelumnya tetap milik Anda.',
+    id: 'Bagi hasil yang dijadwalkan pada {{date, date}} akan hangus. Bagi hasil bulan sebelumnya tetap milik Anda.',
   },
   events: {
     placed: { en: 'Deposit opened', id: 'Penempatan deposito' },

@@ -1,11 +1,11 @@
 export const investErrors = {
   GOLD_TRADING_PAUSED: {
     en: 'Gold trading is paused until we have a reliable price. Try again in a few minutes.',
-    id: 'Transaksi emas dijeda sampai harga yang andal tersedia. Coba lagi beberapa menit lagi.',
+    id: 'Transaksi emas dijeda sampai harga terbaru tersedia. Coba lagi dalam beberapa menit.',
   },
   INSUFFICIENT_GOLD: {
     en: 'That is more than the {{availableGrams, grams}} of gold you have available.',
-    id: 'Jumlahnya melebihi {{availableGrams, grams}} emas Anda yang tersedia.',
+    id: 'Emas Anda yang tersedia hanya {{availableGrams, grams}}.',
   },
   GOLD_BELOW_MINIMUM: {
     en: 'The minimum is {{minimumGrams, grams}}, about {{minimum, rupiah}}.',

@@ -1,6 +1,6 @@
 export const investFunds = {
   title: { en: 'Mutual funds', id: 'Reksa dana' },
-  teaser: { en: 'Sharia funds for every goal', id: 'Syariah, untuk tiap tujuan' },
+  teaser: { en: 'Sharia funds for every goal', id: 'Beragam pilihan syariah' },
   heldCount: { en: 'Funds held: {{fundCount}}', id: '{{fundCount}} produk' },
   yours: { en: 'Your funds', id: 'Reksa dana Anda' },
   all: { en: 'Sharia funds', id: 'Pilihan reksa dana syariah' },
@@ -27,7 +27,7 @@ export const investFunds = {
   yearReturn: { en: 'Return over 1 year', id: 'Imbal hasil 1 tahun' },
   pastReturns: {
     en: 'Past returns do not promise future ones.',
-    id: 'Kinerja masa lalu tidak menjamin hasil ke depan.',
+    id: 'Kinerja masa lalu tidak menjamin kinerja masa depan.',
   },
   nav: { en: 'NAV per unit', id: 'NAB per unit' },
   navOn: { en: 'NAV per unit, {{date, date}}', id: 'NAB per unit, {{date, date}}' },
@@ -36,7 +36,7 @@ export const investFunds = {
   minimum: { en: 'Minimum purchase', id: 'Minimal pembelian' },
   aboveProfile: {
     en: 'This fund is riskier than your profile. Its value can fall by more than you said you would accept.',
-    id: 'Reksa dana ini lebih berisiko daripada profil Anda. Nilainya bisa turun melebihi yang siap Anda terima.',
+    id: 'Reksa dana ini lebih berisiko daripada profil Anda. Nilainya bisa turun melebihi batas toleransi Anda.',
   },
   value: { en: 'Your investment', id: 'Investasi Anda' },
   units: { en: 'Units', id: 'Jumlah unit' },
@@ -78,7 +78,7 @@ export const investFunds = {
   salePlaced: { en: 'Your sale is being processed.', id: 'Penjualan Anda sedang diproses.' },
   cutOff: {
     en: 'An order placed now gets the NAV of {{date, date}}, published that evening. The daily cut-off is 13:00 WIB.',
-    id: 'Pesanan sekarang mendapat NAB {{date, date}}, yang terbit malam harinya. Batas harian pukul 13.00 WIB.',
+    id: 'Pesanan saat ini memakai NAB {{date, date}}, yang terbit malam harinya. Batas harian pukul 13.00 WIB.',
   },
   tradeDate: { en: 'Priced at the NAV of', id: 'Mengikuti NAB tanggal' },
   unitsLater: { en: 'Once the NAV is published', id: 'Setelah NAB terbit' },
@@ -103,7 +103,7 @@ export const investFunds = {
       id: 'Empat pertanyaan, sebelum pembelian pertama',
     },
     current: { en: 'Your profile: {{level}}', id: 'Profil Anda: {{level}}' },
-    retake: { en: 'Answer the questions again', id: 'Isi ulang pertanyaan' },
+    retake: { en: 'Answer the questions again', id: 'Perbarui profil risiko' },
     levels: {
       conservative: { en: 'Conservative', id: 'Konservatif' },
       moderate: { en: 'Moderate', id: 'Moderat' },
@@ -120,7 +120,7 @@ export const investFunds = {
       },
       aggressive: {
         en: 'Every type of fund suits you, including equity funds, whose value swings the most.',
-        id: 'Semua jenis reksa dana cocok untuk Anda, termasuk saham, yang nilainya paling naik turun.',
+        id: 'Semua jenis reksa dana cocok untuk Anda, termasuk saham, yang nilainya paling fluktuatif.',
       },
     },
   },
@@ -147,7 +147,10 @@ export const investFunds = {
       high: { en: 'Buy more', id: 'Tambah pembelian' },
     },
     experience: {
-      title: { en: 'What have you invested in before?', id: 'Apa yang pernah Anda miliki?' },
+      title: {
+        en: 'What have you invested in before?',
+        id: 'Investasi apa yang pernah Anda miliki?',
+      },
       low: { en: 'Only savings or deposits', id: 'Hanya tabungan atau deposito' },
       medium: { en: 'Gold, sukuk or funds', id: 'Emas, sukuk, atau reksa dana' },
       high: { en: 'Shares', id: 'Saham' },

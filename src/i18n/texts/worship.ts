@@ -46,7 +46,7 @@ export const worship = {
     abroad: { en: 'Abroad', id: 'Luar negeri' },
     prompt: {
       en: 'These are the times for Central Jakarta.',
-      id: 'Ini jadwal untuk Jakarta Pusat.',
+      id: 'Jadwal ini untuk Jakarta Pusat.',
     },
     choose: { en: 'Set my location', id: 'Atur lokasi saya' },
     useCurrent: { en: 'Use current location', id: 'Gunakan lokasi saat ini' },
@@ -149,8 +149,6 @@ export const worship = {
     meccan: { en: 'Meccan', id: 'Makkiyah' },
     medinan: { en: 'Medinan', id: 'Madaniyah' },
     textSize: { en: 'Text size', id: 'Ukuran teks' },
-    previousAyah: { en: 'Previous ayah', id: 'Ayat sebelumnya' },
-    surahStart: { en: 'Start of surah', id: 'Awal surah' },
     goToAyah: { en: 'Go to ayah', id: 'Buka ayat' },
     ayahField: { en: 'Ayah number', id: 'Nomor ayat' },
     ayahError: {

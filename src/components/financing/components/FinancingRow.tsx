@@ -3,6 +3,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { formatRupiah } from '../../../utils/formatNumbers';
 import { ListRow } from '../../common';
 import type { Financing } from '../types';
+import { formatOverdueDays } from '../utils/dueLabels';
 import { getProductTitle, PRODUCT_STYLES } from '../utils/products';
 
 /** Its value is what falls due: a pawn's debt today, or the monthly instalment. */
@@ -28,7 +29,7 @@ export function FinancingRow({ financing }: { financing: Financing }) {
           openDetails: () => navigation.navigate('InstalmentContract', { contractId: id }),
         };
   const dueLabel = overdueDayCount
-    ? t('financing.overdue', { dayCount: overdueDayCount })
+    ? formatOverdueDays(overdueDayCount, t)
     : isActive && t('financing.dueOn', { date: dueDate });
   return (
     <ListRow

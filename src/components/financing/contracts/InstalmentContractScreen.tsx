@@ -21,6 +21,7 @@ import { FigureCard } from '../components/FigureCard';
 import { Schedule } from '../components/Schedule';
 import { SignedTermsRow } from '../components/SignedTermsRow';
 import type { InstalmentContract } from '../types';
+import { formatOverdueDays } from '../utils/dueLabels';
 import { getProductTitle, PRODUCT_STYLES } from '../utils/products';
 import { AutomaticDebitRow } from './components/AutomaticDebitRow';
 
@@ -51,7 +52,7 @@ function ContractNotice({ contract }: { contract: InstalmentContract }) {
     return (
       <Notice
         tone="error"
-        title={t('financing.overdue', { dayCount: overdueDayCount })}
+        title={formatOverdueDays(overdueDayCount, t)}
         text={t('financing.contracts.overdueText')}
       />
     );

@@ -37,7 +37,7 @@ export function CampaignSummary({ campaign }: { campaign: Schemas['CampaignRespo
           <Text variant="rowTitle">{formatRupiah(collected)}</Text>{' '}
           {t('giving.ofTarget', { target })}
         </Text>
-        <ProgressBar progress={Math.min(collected / target, 1)} label={title} tone="success" />
+        <ProgressBar progress={collected / target} label={title} tone="success" />
         <Row gap="xs" justify="space-between" style={styles.facts}>
           <Text variant="caption" color="textSecondary">
             {t('giving.giftCount', { giftCount: groupThousands(campaign.donationCount) })}

@@ -26,7 +26,7 @@ export function HajjBalance({ overview: { target, projectedDate }, account }: Ha
           </Row>
           <Amount value={account.balance} />
           <ProgressBar
-            progress={Math.min(account.balance / target, 1)}
+            progress={account.balance / target}
             label={t('hajj.progressLabel')}
             tone="success"
           />

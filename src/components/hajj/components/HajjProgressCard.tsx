@@ -25,7 +25,7 @@ export function HajjProgressCard() {
   const { target, plan } = overview;
   const { balance } = overview.account;
   return (
-    <Touchable role="button" onPress={() => navigation.navigate('Hajj')}>
+    <Touchable onPress={() => navigation.navigate('Hajj')}>
       <Card gap="sm">
         <Row gap="xs" justify="space-between" style={styles.heading}>
           <Text variant="rowTitle">{t('hajj.savings')}</Text>
@@ -33,11 +33,7 @@ export function HajjProgressCard() {
             {t('hajj.progress', { balance, target })}
           </Text>
         </Row>
-        <ProgressBar
-          progress={Math.min(balance / target, 1)}
-          label={t('hajj.progressLabel')}
-          tone="success"
-        />
+        <ProgressBar progress={balance / target} label={t('hajj.progressLabel')} tone="success" />
         <Text variant="caption" color="textMuted">
           {describePlan(plan, t)}
         </Text>

@@ -1,82 +1,125 @@
+import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
-import type { RootScreenProps } from '../../../navigation/types';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '../../../hooks/useAppNavigation';
+import type { Schemas } from '../../../services/api';
+import { spacing } from '../../../theme';
 import { formatRupiah } from '../../../utils/formatNumbers';
-import { Card, ListRow, QueryView, Screen, SectionHeader, StateMessage, Text } from '../../common';
+import {
+  Card,
+  ListRow,
+  QueryScreen,
+  Screen,
+  SectionHeader,
+  StateMessage,
+  Text,
+  useRefreshControl,
+} from '../../common';
 import { PRODUCT_STYLES } from '../products';
-import { useFunds } from './FundLoader';
+import { useFunds, type Fund } from './FundLoader';
 import { FundRow } from './FundRow';
 
-export function FundsScreen({ navigation }: RootScreenProps<'Funds'>) {
+type Section = 'yours' | 'all';
+
+/** A row without a fund is its section's heading. */
+interface ListItem {
+  section: Section;
+  fund?: Fund;
+}
+
+function listSectionItems(section: Section, funds: Fund[]): ListItem[] {
+  return funds.length ? [{ section }, ...funds.map((fund) => ({ section, fund }))] : [];
+}
+
+function RiskProfileCard({ riskProfile }: Pick<Schemas['FundList'], 'riskProfile'>) {
   const { t } = useTranslation();
-  const query = useFunds();
-  const openFund = (fundId: string) => navigation.navigate('Fund', { fundId });
+  const navigation = useAppNavigation();
   return (
-    <Screen title={t('invest.funds.title')} onRefresh={query.refetch}>
-      <QueryView query={query}>
-        {({ riskProfile, items }) => {
-          const heldRows = items.flatMap((fund) =>
-            fund.position ? (
-              <FundRow
-                key={fund.id}
-                fund={fund}
-                value={formatRupiah(fund.position.value + fund.position.processingAmount)}
-                {...(fund.position.processingAmount > 0 && {
-                  subtitle: t('invest.funds.processingAmount', {
-                    amount: fund.position.processingAmount,
-                  }),
-                })}
-                onPress={() => openFund(fund.id)}
-              />
-            ) : (
-              []
-            )
-          );
-          const fundsOnSale = items.filter((fund) => fund.isOnSale);
-          return (
-            <>
-              <Card isList>
-                <ListRow
-                  icon="speedometer"
-                  title={
-                    riskProfile
-                      ? t('invest.funds.profile.current', {
-                          level: t(`invest.funds.profile.levels.${riskProfile}`),
-                        })
-                      : t('invest.funds.profile.start')
-                  }
-                  subtitle={t(`invest.funds.profile.${riskProfile ? 'retake' : 'startText'}`)}
-                  onPress={() => navigation.navigate('RiskProfile')}
-                />
-              </Card>
-              {heldRows.length > 0 && (
-                <>
-                  <SectionHeader title={t('invest.funds.yours')} />
-                  <Card isList>{heldRows}</Card>
-                </>
-              )}
-              {fundsOnSale.length ? (
-                <>
-                  <SectionHeader title={t('invest.funds.all')} />
-                  <Card isList>
-                    {fundsOnSale.map((fund) => (
-                      <FundRow key={fund.id} fund={fund} onPress={() => openFund(fund.id)} />
-                    ))}
-                  </Card>
-                  <Text variant="caption" color="textMuted">
-                    {t('invest.funds.pastReturns')}
-                  </Text>
-                </>
-              ) : (
-                <StateMessage
-                  {...PRODUCT_STYLES.funds}
-                  title={t('invest.funds.empty.title')}
-                  text={t('invest.funds.empty.text')}
-                />
-              )}
-            </>
-          );
-        }}
-      </QueryView>
-    </Screen>
+    <Card isList>
+      <ListRow
+        icon="speedometer"
+        title={
+          riskProfile
+            ? t('invest.funds.profile.current', {
+                level: t(`invest.funds.profile.levels.${riskProfile}`),
+              })
+            : t('invest.funds.profile.start')
+        }
+        subtitle={t(`invest.funds.profile.${riskProfile ? 'retake' : 'startText'}`)}
+        onPress={() => navigation.navigate('RiskProfile')}
+      />
+    </Card>
   );
 }
+
+function FundListItem({ section, fund }: ListItem) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  if (!fund) {
+    return (
+      <View style={styles.heading}>
+        <SectionHeader title={t(`invest.funds.${section}`)} />
+      </View>
+    );
+  }
+  const position = section === 'yours' ? fund.position : null;
+  return (
+    <FundRow
+      fund={fund}
+      value={position ? formatRupiah(position.value + position.processingAmount) : undefined}
+      {...(!!position?.processingAmount && {
+        subtitle: t('invest.funds.processingAmount', { amount: position.processingAmount }),
+      })}
+      onPress={() => navigation.navigate('Fund', { fundId: fund.id })}
+    />
+  );
+}
+
+export function FundsScreen() {
+  const { t } = useTranslation();
+  const query = useFunds();
+  const refreshControl = useRefreshControl(query.refetch);
+  const title = t('invest.funds.title');
+  const funds = query.data?.items ?? [];
+  const heldFunds = funds.filter((fund) => fund.position);
+  const fundsOnSale = funds.filter((fund) => fund.isOnSale);
+  const footer = fundsOnSale.length ? (
+    <Text variant="caption" color="textMuted" style={styles.disclaimer}>
+      {t('invest.funds.pastReturns')}
+    </Text>
+  ) : (
+    <StateMessage
+      {...PRODUCT_STYLES.funds}
+      title={t('invest.funds.empty.title')}
+      text={t('invest.funds.empty.text')}
+    />
+  );
+  return (
+    <QueryScreen title={title} query={query}>
+      {({ riskProfile }) => (
+        <Screen title={title} layout="fill">
+          <FlashList
+            data={[
+              ...listSectionItems('yours', heldFunds),
+              ...listSectionItems('all', fundsOnSale),
+            ]}
+            keyExtractor={({ section, fund }) => `${section} ${fund?.id}`}
+            getItemType={({ fund }) => (fund ? 'fund' : 'heading')}
+            renderItem={({ item }) => <FundListItem {...item} />}
+            ListHeaderComponent={<RiskProfileCard riskProfile={riskProfile} />}
+            ListFooterComponent={footer}
+            refreshControl={refreshControl}
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.content}
+          />
+        </Screen>
+      )}
+    </QueryScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.xl },
+  heading: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  disclaimer: { paddingTop: spacing.md },
+});

@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useBackHandler } from '../../../hooks/useBackHandler';
 import type { RootScreenProps } from '../../../navigation/types';
 import { api, invalidatePath } from '../../../services/api';
 import {
@@ -28,9 +27,6 @@ export function RiskProfileScreen({ navigation, route }: RootScreenProps<'RiskPr
     mutationFn: () => api.put('/funds/risk-profile', { body: { answers } }),
     onSuccess: () => invalidatePath('/funds'),
   });
-  const handleBack = () =>
-    questionIndex > 0 && !scoring.data ? setQuestionIndex(questionIndex - 1) : navigation.goBack();
-  useBackHandler(handleBack);
 
   if (scoring.data) {
     const { level } = scoring.data;
@@ -67,7 +63,7 @@ export function RiskProfileScreen({ navigation, route }: RootScreenProps<'RiskPr
     <Screen
       title={t('invest.funds.profile.title')}
       step={{ number: questionIndex + 1, count: QUESTIONS.length }}
-      onBack={handleBack}
+      onBack={questionIndex > 0 ? () => setQuestionIndex(questionIndex - 1) : undefined}
       footer={
         <Button
           label={t('common.continue')}

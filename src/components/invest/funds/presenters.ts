@@ -14,7 +14,7 @@ export function formatReturn(rate: string): string {
   return (Number(rate) < 0 ? '−' : '+') + formatRate(Math.abs(Number(rate)));
 }
 
-export function getFundContract(t: TFunction): Contract {
+function getFundContract(t: TFunction): Contract {
   return {
     name: t('invest.funds.contract.name'),
     paragraphs: [t('invest.funds.contract.agency'), t('invest.funds.contract.risk')],

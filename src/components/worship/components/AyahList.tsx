@@ -1,9 +1,10 @@
-import { FlashList, type ViewToken } from '@shopify/flash-list';
+import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { spacing } from '../../../theme';
-import { Button, Column, HeroCard, Row, Text } from '../../common';
+import { Button, Column, HeroCard, Text } from '../../common';
 import { formatSurahFacts } from '../utils/formatSurah';
 import { BASMALAH, findSurah, hasBasmalahHeader, type Surah, type SurahText } from '../utils/quran';
 import { saveBookmark } from '../worshipStore';
@@ -57,82 +58,70 @@ function SurahFooter({ surah }: { surah: Surah }) {
 interface AyahListProps {
   surah: Surah;
   text: SurahText;
-  firstAyahNumber: number;
+  initialAyahNumber: number;
   arabicFontSize: number;
-  onOpenAyah: (ayahNumber: number) => void;
-}
-
-function EarlierAyatLinks({
-  firstAyahNumber,
-  onOpenAyah,
-}: Pick<AyahListProps, 'firstAyahNumber' | 'onOpenAyah'>) {
-  const { t } = useTranslation();
-  return (
-    <Row justify="space-between" style={styles.links}>
-      <Button
-        variant="link"
-        icon="chevron-up"
-        label={t('worship.quran.previousAyah')}
-        onPress={() => onOpenAyah(firstAyahNumber - 1)}
-      />
-      <Button
-        variant="quiet"
-        icon="chevron-double-up"
-        label={t('worship.quran.surahStart')}
-        onPress={() => onOpenAyah(1)}
-      />
-    </Row>
-  );
 }
 
 /**
- * Lists the surah from `firstAyahNumber` and saves the first visible ayah as the bookmark.
- * It does not use `initialScrollIndex`, which estimates the heights of earlier rows and, on a
- * slow device, settles several ayat away.
+ * Scrolling measures the rows above `index`, which moves that row, so it repeats until the row's
+ * position is stable. `initialScrollIndex` stops after 100 ms, several rows away on a slow device.
  */
-export function AyahList({
-  surah,
-  text,
-  firstAyahNumber,
-  arabicFontSize,
-  onOpenAyah,
-}: AyahListProps) {
-  const ayahNumbers = text.arabic.map((_, index) => index + 1).slice(firstAyahNumber - 1);
+async function scrollUntilStable(list: FlashListRef<number>, index: number): Promise<void> {
+  let previousTop;
+  while (previousTop !== list.getLayout(index)?.y) {
+    previousTop = list.getLayout(index)?.y;
+    await list.scrollToIndex({ index });
+  }
+}
+
+/** Opens at `initialAyahNumber`, and then saves the first visible ayah as the bookmark. */
+export function AyahList({ surah, text, initialAyahNumber, arabicFontSize }: AyahListProps) {
+  const list = useRef<FlashListRef<number>>(null);
+  const [isPositioned, setIsPositioned] = useState(initialAyahNumber === 1);
+  const ayahNumbers = text.arabic.map((_, index) => index + 1);
+
+  const scrollToInitialAyah = async () => {
+    if (list.current && !isPositioned) {
+      await scrollUntilStable(list.current, initialAyahNumber - 1);
+      saveBookmark(surah.number, initialAyahNumber);
+      setIsPositioned(true);
+    }
+  };
   const saveFirstAyah = ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
-    if (viewableItems.length > 0) {
+    if (isPositioned && viewableItems.length > 0) {
       saveBookmark(surah.number, Math.min(...viewableItems.map(({ item }) => item)));
     }
   };
+
   return (
-    <FlashList
-      data={ayahNumbers}
-      keyExtractor={String}
-      renderItem={({ item }) => (
-        <AyahRow
-          surahNumber={surah.number}
-          ayahNumber={item}
-          text={text}
-          arabicFontSize={arabicFontSize}
-        />
-      )}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={saveFirstAyah}
-      ListHeaderComponent={
-        firstAyahNumber === 1 ? (
-          <SurahHeader surah={surah} />
-        ) : (
-          <EarlierAyatLinks firstAyahNumber={firstAyahNumber} onOpenAyah={onOpenAyah} />
-        )
-      }
-      ListFooterComponent={<SurahFooter surah={surah} />}
-      contentContainerStyle={styles.content}
-    />
+    <View testID="ayah-list" style={[styles.list, !isPositioned && styles.hidden]}>
+      <FlashList
+        ref={list}
+        data={ayahNumbers}
+        keyExtractor={String}
+        renderItem={({ item }) => (
+          <AyahRow
+            surahNumber={surah.number}
+            ayahNumber={item}
+            text={text}
+            arabicFontSize={arabicFontSize}
+          />
+        )}
+        onLoad={scrollToInitialAyah}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={saveFirstAyah}
+        ListHeaderComponent={<SurahHeader surah={surah} />}
+        ListFooterComponent={<SurahFooter surah={surah} />}
+        contentContainerStyle={styles.content}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  list: { flex: 1 },
+  hidden: { opacity: 0, pointerEvents: 'none' },
   content: { paddingHorizontal: spacing.gutter },
   header: { paddingTop: spacing.md, paddingBottom: 0, paddingHorizontal: spacing.md },
-  links: { flexWrap: 'wrap', rowGap: 0 },
   footer: { paddingTop: spacing.xl },
 });

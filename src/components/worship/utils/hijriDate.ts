@@ -1,7 +1,7 @@
 import { gregorianToHijri } from '@tabby_ai/hijri-converter';
 import { addDays, splitDate } from './localTime';
 
-export type HijriDate = ReturnType<typeof gregorianToHijri>;
+type HijriDate = ReturnType<typeof gregorianToHijri>;
 
 // Days by which each month, Muharram first, starts later in Indonesia than in Umm al-Qura,
 // by the ministry's crescent criterion (3° altitude, 6.4° elongation).

@@ -3,7 +3,7 @@ import type { Position } from '../../../services/device/location';
 import type { PrayerSetting } from '../worshipStore';
 import { isInIndonesia } from './regions';
 
-export type Regency = (typeof regencies)[number];
+type Regency = (typeof regencies)[number];
 
 /** Outside Indonesia `regencyCode` and `timeZone` are null, and the device's zone applies. */
 export interface PrayerLocation extends Position {

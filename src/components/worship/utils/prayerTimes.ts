@@ -17,7 +17,7 @@ export const PRAYER_NAMES = ['fajr', 'dhuhr', 'asr', 'maghrib', 'isha'] as const
 
 export type PrayerName = (typeof PRAYER_NAMES)[number];
 export type PrayerMethod = PrayerSetting['method'];
-export type Timetable = Record<PrayerName | 'imsak' | 'sunrise' | 'dhuha', Date>;
+type Timetable = Record<PrayerName | 'imsak' | 'sunrise' | 'dhuha', Date>;
 
 type ResolvedMethod = Exclude<PrayerMethod, 'automatic'>;
 type Calculator = (parameters: CalculationParameters) => PrayerTimes;

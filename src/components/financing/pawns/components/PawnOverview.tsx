@@ -4,14 +4,15 @@ import { formatRupiah } from '../../../../utils/formatNumbers';
 import { Card, DetailList, Divider, Notice, ProgressBar, Row, Text } from '../../../common';
 import { FigureCard } from '../../components/FigureCard';
 import type { Pawn } from '../../types';
+import { formatOverdueDays, formatRemainingDays } from '../../utils/dueLabels';
 
 function ActivePawnOverview({ pawn }: { pawn: Pawn }) {
   const { t } = useTranslation();
   const { debt, dueDate, overdueDayCount } = pawn.summary;
   const remainingDayCount = toBankTime(dueDate).diff(toBankTime(getBusinessDate()), 'days');
   const timeLabel = overdueDayCount
-    ? t('financing.overdue', { dayCount: overdueDayCount })
-    : t('financing.pawns.remainingDays', { dayCount: remainingDayCount });
+    ? formatOverdueDays(overdueDayCount, t)
+    : formatRemainingDays(remainingDayCount, t);
   return (
     <>
       <FigureCard product="gold_pawn" label={t('financing.pawns.redeemToday')} amount={debt.total}>
