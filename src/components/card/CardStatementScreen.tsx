@@ -50,4 +50,4 @@ export function CardStatementScreen({ route }: RootScreenProps<'CardStatement'>)
   );
 }
 
-const styles = StyleSheet.create({ summary: { marginTop: spacing.xs, marginBottom: spacing.md } });
+const styles = StyleSheet.create({ summary: { marginBottom: spacing.md } });

@@ -41,5 +41,5 @@ export function FinancingsScreen({ navigation }: RootScreenProps<'Financings'>) 
 }
 
 const styles = StyleSheet.create({
-  filter: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  filter: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
 });

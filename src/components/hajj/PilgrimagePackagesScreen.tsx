@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -21,7 +20,7 @@ import {
   StateMessage,
   Text,
   Touchable,
-  useRefreshControl,
+  VirtualList,
 } from '../common';
 import { describeDeparture, PackageSheet, type PilgrimagePackage } from './components/PackageSheet';
 
@@ -66,10 +65,9 @@ export function PilgrimagePackagesScreen() {
   const [kind, setKind] = useState<PilgrimagePackage['kind']>('umrah');
   const [openPackage, setOpenPackage] = useState<PilgrimagePackage>();
   const packages = query.data?.items.filter((item) => item.kind === kind) ?? [];
-  const refreshControl = useRefreshControl(query.refetch);
   return (
     <Screen title={t('hajj.packages.title')} layout="fill">
-      <FlashList
+      <VirtualList
         data={packages}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => <PackageCard item={item} onPress={() => setOpenPackage(item)} />}
@@ -95,9 +93,7 @@ export function PilgrimagePackagesScreen() {
         ListFooterComponent={
           packages.length ? <Notice text={t('hajj.packages.disclaimer')} /> : null
         }
-        refreshControl={refreshControl}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={styles.content}
+        onRefresh={query.refetch}
       />
       {openPackage && <PackageSheet item={openPackage} onClose={() => setOpenPackage(undefined)} />}
     </Screen>
@@ -105,7 +101,6 @@ export function PilgrimagePackagesScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.xl },
   item: { marginBottom: spacing.lg },
   facts: { flexWrap: 'wrap' },
 });

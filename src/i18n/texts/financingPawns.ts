@@ -100,6 +100,7 @@ export const financingPawns = {
   renewableFrom: { en: 'Available from {{date, date}}', id: 'Tersedia mulai {{date, date}}' },
   debt: { en: 'Owed today', id: 'Utang hari ini' },
   statement: { en: 'Statement', id: 'Rincian tagihan' },
+  showEarlier: { en: 'Show earlier entries', id: 'Lihat rincian sebelumnya' },
   entries: {
     loan: { en: 'Loan', id: 'Pinjaman' },
     storage_fee: { en: 'Storage fee', id: 'Biaya titip' },

@@ -81,4 +81,4 @@ export function ActivatedCard({
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

@@ -13,6 +13,7 @@ import {
   SegmentedTabs,
   Skeleton,
   StateMessage,
+  VirtualList,
 } from '../../common';
 import { PRODUCT_STYLES } from '../products';
 import { SeriesCard, type Series } from './SeriesCard';
@@ -30,11 +31,13 @@ export function BondsScreen({ navigation }: RootScreenProps<'Bonds'>) {
   const seriesQuery = useApiQuery('/bonds/series', {});
   const ordersQuery = usePagedQuery('/bonds/orders', {}, { isPersisted: true });
   const tabs = (
-    <SegmentedTabs
-      options={TABS.map((value) => ({ value, label: t(`invest.bonds.tabs.${value}`) }))}
-      value={tab}
-      onChange={setTab}
-    />
+    <View style={styles.tabs}>
+      <SegmentedTabs
+        options={TABS.map((value) => ({ value, label: t(`invest.bonds.tabs.${value}`) }))}
+        value={tab}
+        onChange={setTab}
+      />
+    </View>
   );
 
   if (tab === 'orders') {
@@ -42,7 +45,7 @@ export function BondsScreen({ navigation }: RootScreenProps<'Bonds'>) {
       <Screen title={t('invest.bonds.title')} layout="fill">
         <PagedList
           query={ordersQuery}
-          ListHeaderComponent={<View style={styles.tabs}>{tabs}</View>}
+          ListHeaderComponent={tabs}
           renderItem={({ item }) => (
             <ListRow
               icon={PRODUCT_STYLES.bonds.icon}
@@ -68,29 +71,37 @@ export function BondsScreen({ navigation }: RootScreenProps<'Bonds'>) {
     );
   }
   return (
-    <Screen title={t('invest.bonds.title')} onRefresh={seriesQuery.refetch}>
-      {tabs}
-      <QueryView query={seriesQuery} skeleton={<Skeleton height={220} />}>
-        {({ items }) =>
-          items.length ? (
-            sortByStatus(items).map((series) => (
-              <SeriesCard
-                key={series.id}
-                series={series}
-                onPress={() => navigation.navigate('BondSeries', { seriesId: series.id })}
-              />
-            ))
-          ) : (
-            <StateMessage
-              {...PRODUCT_STYLES.bonds}
-              title={t('invest.bonds.noSeries.title')}
-              text={t('invest.bonds.noSeries.text')}
+    <Screen title={t('invest.bonds.title')} layout="fill">
+      <VirtualList
+        data={sortByStatus(seriesQuery.data?.items ?? [])}
+        keyExtractor={({ id }) => id}
+        onRefresh={seriesQuery.refetch}
+        ListHeaderComponent={tabs}
+        renderItem={({ item }) => (
+          <View style={styles.series}>
+            <SeriesCard
+              series={item}
+              onPress={() => navigation.navigate('BondSeries', { seriesId: item.id })}
             />
-          )
+          </View>
+        )}
+        ListEmptyComponent={
+          <QueryView query={seriesQuery} skeleton={<Skeleton height={220} />}>
+            {() => (
+              <StateMessage
+                {...PRODUCT_STYLES.bonds}
+                title={t('invest.bonds.noSeries.title')}
+                text={t('invest.bonds.noSeries.text')}
+              />
+            )}
+          </QueryView>
         }
-      </QueryView>
+      />
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ tabs: { paddingTop: spacing.xs, paddingBottom: spacing.sm } });
+const styles = StyleSheet.create({
+  tabs: { paddingBottom: spacing.lg },
+  series: { paddingBottom: spacing.lg },
+});

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
@@ -13,7 +12,7 @@ import {
   SectionHeader,
   StateMessage,
   Text,
-  useRefreshControl,
+  VirtualList,
 } from '../../common';
 import { PRODUCT_STYLES } from '../products';
 import { useFunds, type Fund } from './FundLoader';
@@ -78,7 +77,6 @@ function FundListItem({ section, fund }: ListItem) {
 export function FundsScreen() {
   const { t } = useTranslation();
   const query = useFunds();
-  const refreshControl = useRefreshControl(query.refetch);
   const title = t('invest.funds.title');
   const funds = query.data?.items ?? [];
   const heldFunds = funds.filter((fund) => fund.position);
@@ -98,7 +96,7 @@ export function FundsScreen() {
     <QueryScreen title={title} query={query}>
       {({ riskProfile }) => (
         <Screen title={title} layout="fill">
-          <FlashList
+          <VirtualList
             data={[
               ...listSectionItems('yours', heldFunds),
               ...listSectionItems('all', fundsOnSale),
@@ -108,9 +106,7 @@ export function FundsScreen() {
             renderItem={({ item }) => <FundListItem {...item} />}
             ListHeaderComponent={<RiskProfileCard riskProfile={riskProfile} />}
             ListFooterComponent={footer}
-            refreshControl={refreshControl}
-            maintainVisibleContentPosition={{ disabled: true }}
-            contentContainerStyle={styles.content}
+            onRefresh={query.refetch}
           />
         </Screen>
       )}
@@ -119,7 +115,6 @@ export function FundsScreen() {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.xl },
   heading: { paddingTop: spacing.lg, paddingBottom: spacing.xs },
   disclaimer: { paddingTop: spacing.md },
 });

@@ -1,7 +1,7 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { FlashListProps } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../theme';
-import { SearchField, StateMessage, type StateMessageProps } from '../../common';
+import { SearchField, StateMessage, VirtualList, type StateMessageProps } from '../../common';
 
 interface SearchListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -26,14 +26,11 @@ export function SearchList<Item>({
       <View style={styles.search}>
         <SearchField placeholder={placeholder} value={query} onChangeText={onQueryChange} />
       </View>
-      <FlashList
+      <VirtualList
         // Each query's results start at the top.
         key={query}
         ListEmptyComponent={<StateMessage icon="magnify" {...empty} />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponentStyle={styles.header}
-        contentContainerStyle={styles.content}
         {...listProps}
       />
     </>
@@ -41,7 +38,6 @@ export function SearchList<Item>({
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   header: { paddingBottom: spacing.sm },
-  content: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.xl },
 });

@@ -1,9 +1,13 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../../../hooks/useAppNavigation';
 import { formatDate } from '../../../../utils/formatDates';
 import { formatRate, formatRupiah } from '../../../../utils/formatNumbers';
-import { Card, Divider, ListRow, SectionHeader } from '../../../common';
+import { Button, Card, Divider, ListRow, SectionHeader } from '../../../common';
 import type { Pawn } from '../../types';
+
+/** One term's loan, fees and payments fit; each renewal adds as many lines. */
+const COLLAPSED_LINE_COUNT = 12;
 
 function StatementRow({ line }: { line: Pawn['statement'][number] }) {
   const { t } = useTranslation();
@@ -28,11 +32,20 @@ function StatementRow({ line }: { line: Pawn['statement'][number] }) {
 /** Every charge and payment, oldest first. The lines add up to today's debt. */
 export function Statement({ pawn }: { pawn: Pawn }) {
   const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const lines = isExpanded ? pawn.statement : pawn.statement.slice(-COLLAPSED_LINE_COUNT);
   return (
     <>
       <SectionHeader title={t('financing.pawns.statement')} />
       <Card isList>
-        {pawn.statement.map((line, index) => (
+        {lines.length < pawn.statement.length && (
+          <Button
+            variant="link"
+            label={t('financing.pawns.showEarlier')}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        {lines.map((line, index) => (
           <StatementRow key={index} line={line} />
         ))}
         <Divider />
