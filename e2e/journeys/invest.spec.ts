@@ -84,7 +84,7 @@ test('a deposit whose renewal is turned off pays its profit share and principal'
   await phone.capture('invest/deposits-empty');
   await phone.tap('Open a deposit');
   await phone.fill('Amount', '10000000');
-  await phone.tap('1 month');
+  await phone.tap('1');
   const renewalSwitch = page.getByRole('switch').filter({ visible: true }).last();
   await renewalSwitch.click();
   await phone.expectText('48 : 52');

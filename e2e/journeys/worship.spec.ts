@@ -52,6 +52,18 @@ test('a bookmark at 2:282 reopens on that ayah at the largest text size', async 
   await phone.capture('worship/reader-largest');
 });
 
+test('the reader stays on its ayah when the window is resized', async ({ page, phone }) => {
+  await phone.launch();
+  await phone.tap("Prayer times & Qur'an");
+  await openSurah(phone, '2:255', 'Al-Baqarah, ayah 255');
+  await expectBookmarkAtTop(phone, 255);
+
+  await page.setViewportSize({ width: 700, height: 844 });
+
+  await expect.poll(async () => (await findAyah(phone, 255).boundingBox())?.width).toBe(660);
+  await expectBookmarkAtTop(phone, 255);
+});
+
 test('on a slow device the reader opens at the ayah, and scrolls up to earlier ones', async ({
   page,
   phone,

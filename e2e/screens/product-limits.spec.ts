@@ -3,6 +3,7 @@ import { test, type Bank, type Phone } from '../support';
 const MAX_AMOUNT = 1_000_000_000_000;
 const AMOUNT_FACTOR = 1_000;
 const MIN_SCALED_AMOUNT = 10_000;
+const UNSCALED_KEY_PATTERN = /Gram$|^minAmount$/;
 const NAME_SUFFIX = ' Muhammadiyah Berkah Sejahtera Nusantara'.repeat(3);
 
 /** The lengths that the console's forms accept. */
@@ -34,7 +35,11 @@ function enlargeValue(value: unknown, key: string): unknown {
       ])
     );
   }
-  if (typeof value === 'number' && Math.abs(value) >= MIN_SCALED_AMOUNT && !/gram/i.test(key)) {
+  if (
+    typeof value === 'number' &&
+    Math.abs(value) >= MIN_SCALED_AMOUNT &&
+    !UNSCALED_KEY_PATTERN.test(key)
+  ) {
     return Math.min(value * AMOUNT_FACTOR, MAX_AMOUNT);
   }
   const maxLength = MAX_TEXT_LENGTHS[key];
@@ -66,6 +71,7 @@ async function visitScreen(
 }
 
 async function captureAtText(phone: Phone, text: string | RegExp, name: string): Promise<void> {
+  await phone.page.setViewportSize({ width: 320, height: 640 });
   await phone.findText(text).evaluate((element) => element.scrollIntoView());
   await phone.capture(`limits/${name}`);
 }

@@ -8,7 +8,7 @@ from typing import NamedTuple
 
 from wafira.clock import WIB, get_current_time
 
-ACRONYM_PATTERN = re.compile(r"\b(id|kyc|nav|nik|pin|qr|qris|sms)\b", re.IGNORECASE)
+ACRONYM_PATTERN = re.compile(r"\b(bpjs|id|kyc|nav|nik|pin|qr|qris|sms)\b", re.IGNORECASE)
 TONES = {
     "success": {"active", "approved", "success", "paid", "open", "verified", "settled"},
     "warning": {"pending", "submitted", "frozen", "paused", "overdue"},

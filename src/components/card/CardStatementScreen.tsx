@@ -5,7 +5,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { formatDate, formatMonth } from '../../utils/formatDates';
 import { formatRupiah } from '../../utils/formatNumbers';
-import { Amount, Card, DetailList, PagedList, Screen } from '../common';
+import { Amount, Card, Column, DetailList, PagedList, Screen, Text } from '../common';
 import { CardTransactionItem } from './components/CardTransactionItem';
 
 export function CardStatementScreen({ route }: RootScreenProps<'CardStatement'>) {
@@ -17,7 +17,10 @@ export function CardStatementScreen({ route }: RootScreenProps<'CardStatement'>)
   const query = usePagedQuery('/card/transactions', { query: { statementId } });
   const summary = statement && (
     <Card gap="md" style={styles.summary}>
-      <Amount value={statement.billAmount} size={32} />
+      <Column>
+        <Text color="textMuted">{t('card.statements.total')}</Text>
+        <Amount value={statement.billAmount} size={32} />
+      </Column>
       <DetailList
         items={[
           { label: t('card.statements.minimum'), value: formatRupiah(statement.minPayment) },

@@ -59,7 +59,7 @@ export function GivingScreen({ navigation }: RootScreenProps<'Giving'>) {
             onPress={() => navigation.navigate('Campaign', { campaignId: item.id })}
           >
             <Card>
-              <CampaignSummary campaign={item} />
+              <CampaignSummary campaign={item} lineCount={2} />
             </Card>
           </Touchable>
         )}

@@ -12,6 +12,7 @@ import {
   QueryView,
   Screen,
   SegmentedTabs,
+  Skeleton,
   Text,
 } from '../common';
 import { WealthFields } from './components/WealthFields';
@@ -63,7 +64,12 @@ export function ZakatScreen({ navigation }: RootScreenProps<'Zakat'>) {
         </Text>
       </HeroCard>
       {isWealth ? (
-        <QueryView query={assetsQuery}>
+        <QueryView
+          query={assetsQuery}
+          skeleton={[1, 2, 3].map((key) => (
+            <Skeleton key={key} height={72} />
+          ))}
+        >
           {() => <WealthFields control={wealthForm.control} />}
         </QueryView>
       ) : (

@@ -34,8 +34,10 @@ function PackageCard({ item, onPress }: { item: PilgrimagePackage; onPress: () =
         <Row>
           <IconBadge name="mosque-outline" tone="gold" size={48} />
           <Column isFlexible>
-            <Text variant="section">{pickText(item.name)}</Text>
-            <Text variant="caption" color="textMuted">
+            <Text variant="section" numberOfLines={2}>
+              {pickText(item.name)}
+            </Text>
+            <Text variant="caption" color="textMuted" numberOfLines={1}>
               {item.organizer}
             </Text>
           </Column>
@@ -50,7 +52,7 @@ function PackageCard({ item, onPress }: { item: PilgrimagePackage; onPress: () =
           />
           <Pill tone="textMuted" icon="airplane-takeoff" label={item.departureCity} />
         </Row>
-        <Row justify="space-between" style={styles.facts}>
+        <Row gap="xs" justify="space-between" style={styles.facts}>
           <Text color="textMuted">{t('hajj.packages.perPerson')}</Text>
           <Text variant="header">{formatRupiah(item.price)}</Text>
         </Row>

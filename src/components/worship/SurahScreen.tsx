@@ -1,23 +1,39 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { ErrorState, IconButton, Screen, SkeletonRows } from '../common';
+import { Column, ErrorState, IconButton, Screen, Skeleton } from '../common';
 import { AyahList } from './components/AyahList';
 import { GoToAyahForm } from './components/GoToAyahForm';
 import { TextSizeSheet } from './components/TextSizeSheet';
 import { findSurah, loadSurahText } from './utils/quran';
-import { useWorshipStore } from './worshipStore';
+import { saveBookmark, useWorshipStore } from './worshipStore';
+
+function AyahSkeleton() {
+  return [1, 2, 3].map((ayahNumber) => (
+    <Column key={ayahNumber} gap="md" style={styles.skeleton}>
+      <Skeleton width={38} height={38} />
+      <Column align="flex-end">
+        <Skeleton width="75%" height={40} />
+      </Column>
+      <Skeleton height={12} />
+      <Skeleton width="60%" height={12} />
+    </Column>
+  ));
+}
 
 export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const surah = findSurah(params.surahNumber)!;
   const arabicFontSize = useWorshipStore((state) => state.arabicFontSize);
   const [openControl, setOpenControl] = useState<'ayah' | 'textSize' | null>(null);
-  // A new `listKey` mounts the list afresh at `ayahNumber`, with no row heights left from before.
-  const [start, setStart] = useState({ ayahNumber: params.ayahNumber ?? 1, listKey: 0 });
+  const [ayahNumber, setAyahNumber] = useState(params.ayahNumber ?? 1);
+  const [jumpCount, setJumpCount] = useState(0);
+  const { width, fontScale } = useWindowDimensions();
+  // Whatever changes the rows' heights mounts the list afresh at `ayahNumber`.
+  const listKey = [jumpCount, arabicFontSize, width, fontScale, i18n.language].join();
   const textQuery = useQuery({
     queryKey: ['surahText', surah.number],
     queryFn: () => loadSurahText(surah),
@@ -26,14 +42,18 @@ export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
     refetchOnReconnect: false,
   });
 
-  const openAyah = (ayahNumber: number) => {
-    setStart({ ayahNumber, listKey: start.listKey + 1 });
+  const markAyah = (newAyahNumber: number) => {
+    setAyahNumber(newAyahNumber);
+    saveBookmark(surah.number, newAyahNumber);
+  };
+  const openAyah = (newAyahNumber: number) => {
+    setAyahNumber(newAyahNumber);
+    setJumpCount(jumpCount + 1);
     setOpenControl(null);
   };
   const saveFontSize = (fontSize: number) => {
-    const { quranBookmark } = useWorshipStore.getState();
     useWorshipStore.setState({ arabicFontSize: fontSize });
-    openAyah(quranBookmark?.surah === surah.number ? quranBookmark.ayah : start.ayahNumber);
+    setOpenControl(null);
   };
 
   const headerAction = (
@@ -56,10 +76,11 @@ export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
       {openControl === 'ayah' && <GoToAyahForm ayahCount={surah.ayahCount} onSubmit={openAyah} />}
       {textQuery.data ? (
         <AyahList
-          key={start.listKey}
+          key={listKey}
           surah={surah}
           text={textQuery.data}
-          initialAyahNumber={start.ayahNumber}
+          initialAyahNumber={ayahNumber}
+          onAyahChange={markAyah}
           arabicFontSize={arabicFontSize}
         />
       ) : (
@@ -67,7 +88,7 @@ export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
           {textQuery.isError ? (
             <ErrorState error={textQuery.error} onRetry={textQuery.refetch} />
           ) : (
-            <SkeletonRows />
+            <AyahSkeleton />
           )}
         </View>
       )}
@@ -82,4 +103,7 @@ export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
   );
 }
 
-const styles = StyleSheet.create({ placeholder: { paddingHorizontal: spacing.gutter } });
+const styles = StyleSheet.create({
+  placeholder: { paddingHorizontal: spacing.gutter },
+  skeleton: { paddingVertical: spacing.md },
+});

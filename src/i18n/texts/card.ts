@@ -104,6 +104,7 @@ export const card = {
   statements: {
     title: { en: 'Past bills', id: 'Riwayat tagihan' },
     name: { en: '{{month}} bill', id: 'Tagihan {{month}}' },
+    total: { en: 'Bill total', id: 'Total tagihan' },
     date: { en: 'Bill date', id: 'Tanggal cetak' },
     dueDate: { en: 'Due date', id: 'Jatuh tempo' },
     minimum: { en: 'Minimum payment', id: 'Pembayaran minimum' },

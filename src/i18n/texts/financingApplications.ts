@@ -98,6 +98,7 @@ export const financingApplications = {
       en: 'Lay it flat in good light, so that your name and income are readable.',
       id: 'Letakkan rata di tempat terang agar nama dan penghasilan Anda terbaca.',
     },
+    perMonth: { en: 'Each month', id: 'Per bulan' },
     breakdown: { en: 'Your costs', id: 'Rincian biaya' },
   },
 };

@@ -25,7 +25,7 @@ export const financingContracts = {
     id: '{{paidCount}} dari {{tenorMonths}} angsuran lunas',
   },
   nextInstalment: { en: 'Next instalment', id: 'Angsuran berikutnya' },
-  instalment: { en: 'Instalment {{number}}', id: 'Angsuran ke-{{number}}' },
+  instalment: { en: 'Instalment {{number}}', id: 'Bulan ke-{{number}}' },
   instalmentOf: { en: '{{number}} of {{tenorMonths}}', id: '{{number}} dari {{tenorMonths}}' },
   overdueText: {
     en: 'There is no late fee. Please pay as soon as you can.',
@@ -33,7 +33,7 @@ export const financingContracts = {
   },
   payableFrom: {
     en: 'You are up to date. The next instalment can be paid from {{date, date}}.',
-    id: 'Angsuran bulan ini sudah lunas. Angsuran berikutnya bisa dibayar mulai {{date, date}}.',
+    id: 'Tidak ada tunggakan. Angsuran berikutnya bisa dibayar mulai {{date, date}}.',
   },
   pay: { en: 'Pay instalment', id: 'Bayar angsuran' },
   settle: { en: 'Settle early', id: 'Lunasi lebih awal' },

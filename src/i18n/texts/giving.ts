@@ -23,7 +23,7 @@ export const giving = {
     en: 'No institution can receive this payment now. Please check again later.',
     id: 'Belum ada lembaga yang dapat menerima pembayaran ini. Silakan periksa lagi nanti.',
   },
-  ofTarget: { en: 'of {{target, rupiah}}', id: 'dari {{target, rupiah}}' },
+  ofTarget: { en: 'of\u00a0{{target, rupiah}}', id: 'dari\u00a0{{target, rupiah}}' },
   giftCount: { en: 'Gifts: {{giftCount}}', id: '{{giftCount}} donasi' },
   endsOn: { en: 'Until {{endsOn, date}}', id: 'Hingga {{endsOn, date}}' },
   noFee: {
@@ -94,7 +94,7 @@ export const giving = {
     assets: { en: 'Total assets', id: 'Total harta' },
     netAssets: { en: 'Net assets', id: 'Harta bersih' },
     income: { en: 'Income this month', id: 'Penghasilan bulan ini' },
-    goldPrice: { en: 'Gold sell price per gram', id: 'Harga jual emas per gram' },
+    goldPrice: { en: 'Gold sell price per gram', id: 'Harga jual emas / g' },
     goldNisab: { en: 'Nisab ({{grams}} grams)', id: 'Nisab ({{grams}} gram)' },
     nisab: { en: 'Nisab', id: 'Nisab' },
     priceTime: { en: 'Gold price of {{at, instant}}', id: 'Harga emas per {{at, instant}}' },

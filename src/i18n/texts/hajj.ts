@@ -142,7 +142,7 @@ export const hajj = {
   prepare: { en: 'Prepare your journey', id: 'Siapkan perjalanan' },
   packages: {
     title: { en: 'Hajj and umrah packages', id: 'Paket haji dan umrah' },
-    subtitle: { en: 'Prices and departures', id: 'Harga dan jadwal keberangkatan' },
+    subtitle: { en: 'Prices and departures', id: 'Harga dan jadwal berangkat' },
     kinds: {
       hajj: { en: 'Hajj', id: 'Haji' },
       umrah: { en: 'Umrah', id: 'Umrah' },
@@ -171,7 +171,7 @@ export const hajj = {
     title: { en: 'Pilgrimage guide', id: 'Panduan haji dan umrah' },
     subtitle: {
       en: 'Registering, and the rites step by step',
-      id: 'Pendaftaran dan urutan manasik',
+      id: 'Cara daftar dan manasik',
     },
     note: {
       en: "A summary only. Follow your group's guide and the ministry's current rules.",

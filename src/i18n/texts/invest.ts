@@ -32,6 +32,7 @@ export const invest = {
   tenor: { en: 'Tenor', id: 'Tenor' },
   oneMonth: { en: '1 month', id: '1 bulan' },
   months: { en: '{{monthCount}} months', id: '{{monthCount}} bulan' },
+  perYear: { en: '{{rate}} a year', id: '{{rate}} per tahun' },
   maturity: { en: 'Maturity', id: 'Jatuh tempo' },
   tax: { en: 'Tax', id: 'Pajak' },
   gold: investGold,

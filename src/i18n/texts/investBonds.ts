@@ -3,7 +3,7 @@ export const investBonds = {
   teaser: { en: 'A fixed coupon every month', id: 'Imbalan tetap tiap bulan' },
   openCount: {
     en: 'Series on offer: {{seriesCount}}',
-    id: '{{seriesCount}} seri sedang ditawarkan',
+    id: '{{seriesCount}} seri ditawarkan',
   },
   tabs: {
     series: { en: 'Series', id: 'Seri' },
@@ -22,12 +22,11 @@ export const investBonds = {
   },
   netPerUnit: {
     en: 'a month after tax, per {{unit, rupiah}}',
-    id: 'per bulan setelah pajak, untuk setiap {{unit, rupiah}}',
+    id: 'bersih per bulan, tiap {{unit, rupiah}}',
   },
   netCoupon: { en: 'Monthly coupon after tax', id: 'Imbalan bersih per bulan' },
   grossCoupon: { en: 'Coupon before tax', id: 'Imbalan sebelum pajak' },
-  couponRate: { en: 'Coupon rate', id: 'Tingkat imbalan' },
-  fixedRate: { en: '{{rate}} a year, fixed', id: '{{rate}} per tahun, tetap' },
+  couponRate: { en: 'Fixed coupon rate', id: 'Imbalan tetap' },
   offerWindow: { en: 'Offer window', id: 'Masa penawaran' },
   firstCoupon: { en: 'First coupon', id: 'Imbalan pertama' },
   nextCoupon: { en: 'Next coupon', id: 'Imbalan berikutnya' },
@@ -69,7 +68,7 @@ export const investBonds = {
   cancel: { en: 'Cancel order', id: 'Batalkan pesanan' },
   orderLabel: { en: 'Sukuk order', id: 'Pemesanan sukuk' },
   cancellationLabel: { en: 'Sukuk order cancelled', id: 'Pembatalan sukuk' },
-  cancellationTitle: { en: 'Cancel {{code}}', id: 'Pembatalan {{code}}' },
+  cancellationTitle: { en: '{{code}} cancellation', id: 'Pembatalan {{code}}' },
   couponLabel: { en: 'Sukuk coupon', id: 'Imbalan sukuk' },
   couponTitle: { en: '{{code}} coupon {{number}}', id: 'Imbalan {{code}} ke-{{number}}' },
   dueDate: { en: 'Due date', id: 'Tanggal imbalan' },

@@ -17,11 +17,11 @@ export const investDeposits = {
     withdrawn: { en: 'Withdrawn early', id: 'Dicairkan lebih awal' },
   },
   minimumHint: { en: 'From {{minimum, rupiah}}.', id: 'Mulai {{minimum, rupiah}}.' },
+  tenorInMonths: { en: 'Tenor in months', id: 'Jangka waktu (bulan)' },
   ratio: { en: 'Ratio (you\u00a0:\u00a0bank)', id: 'Nisbah (Anda\u00a0:\u00a0bank)' },
   indicativeRate: { en: 'Indicative rate', id: 'Indikasi imbal hasil' },
   indicativeYearly: { en: 'Indicative, a year', id: 'Indikasi per tahun' },
   yours: { en: 'Your deposits', id: 'Deposito Anda' },
-  perYear: { en: '{{rate}} a year', id: '{{rate}} per tahun' },
   indicativeProfit: {
     en: 'Indicative monthly profit after tax',
     id: 'Indikasi bagi hasil bersih per bulan',

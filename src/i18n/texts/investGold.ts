@@ -13,7 +13,6 @@ export const investGold = {
   buyPrice: { en: 'Buy gold / g', id: 'Beli emas / g' },
   sellPrice: { en: 'Sell gold / g', id: 'Jual emas / g' },
   priceChart: { en: 'Sell price per gram', id: 'Harga jual per gram' },
-  pausedPill: { en: 'Paused', id: 'Dijeda' },
   pausedTitle: { en: 'Trading is paused', id: 'Transaksi emas dijeda' },
   paused: {
     stale: {

@@ -52,7 +52,7 @@ export const worship = {
     useCurrent: { en: 'Use current location', id: 'Gunakan lokasi saat ini' },
     useCurrentText: {
       en: 'Follows you when you travel, abroad too',
-      id: 'Mengikuti Anda saat bepergian, juga ke luar negeri',
+      id: 'Ikut berubah saat bepergian',
     },
     locating: { en: 'Finding your location…', id: 'Mencari lokasi Anda…' },
     denied: {

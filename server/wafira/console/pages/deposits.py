@@ -18,7 +18,7 @@ PAGE = ConsolePage("deposits", StaffRole.ADMINISTRATOR)
 
 class PoolIncomeForm(ConsoleForm):
     income_per_thousand = DecimalNumberField(
-        "Income per Rp1,000 (HI-1000)",
+        "Income per Rp1.000 (HI-1000)",
         maximum=30,
         description="For the one month, such as 11.57. Due profit shares are paid within minutes.",
     )
@@ -51,7 +51,7 @@ RecordPages(
     ),
     columns=[
         Column("Month", lambda income: f"{income.month:%B %Y}"),
-        Column("Income per Rp1,000", lambda income: income.income_per_thousand, is_numeric=True),
+        Column("Income per Rp1.000", lambda income: income.income_per_thousand, is_numeric=True),
     ],
     order_by=[PoolIncome.month.desc()],
     before_save=check_pool_income,

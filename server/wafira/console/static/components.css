@@ -10,6 +10,11 @@
   gap: 12px;
   padding: 20px;
 }
+hr {
+  margin-block: 4px;
+  border: 0;
+  border-top: 1px solid var(--border);
+}
 .empty {
   padding: 56px 20px;
   color: var(--text-muted);
@@ -182,6 +187,13 @@ input[type='radio'] {
   width: 18px;
   min-height: 18px;
 }
+select {
+  padding-right: 40px;
+  appearance: none;
+  background-image: url(chevron-down.svg);
+  background-position: right 14px center;
+  background-repeat: no-repeat;
+}
 textarea {
   min-height: 96px;
   resize: vertical;
@@ -193,6 +205,15 @@ textarea {
   display: flex;
   flex-direction: column;
   gap: 16px;
+}
+/* A long form has two columns; whatever is not a one-line field spans both. */
+.narrow .form:has(> :nth-child(6 of .field)) {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(260px, 1fr));
+}
+.form > :not(.field),
+.form > .field:has(textarea, .checkbox, ul) {
+  grid-column: 1 / -1;
 }
 .field {
   display: grid;

@@ -76,6 +76,9 @@ small {
   min-height: 100vh;
 }
 .sidebar {
+  position: sticky;
+  top: 0;
+  height: 100vh;
   display: flex;
   flex-direction: column;
   gap: 8px;
@@ -102,12 +105,17 @@ small {
   font-size: 12px;
   font-weight: 600;
 }
+.sidebar nav {
+  overflow-y: auto;
+  scrollbar-width: thin;
+}
 .sidebar nav a {
   display: flex;
   align-items: center;
   justify-content: space-between;
-  padding: 7px 12px;
+  padding: 5px 12px;
   border-radius: 12px;
+  outline-offset: -2px;
   color: var(--text-secondary);
 }
 .sidebar nav a:hover {
@@ -117,6 +125,7 @@ small {
 .sidebar nav a[aria-current] {
   background: color-mix(in srgb, var(--accent) 10%, transparent);
   color: var(--accent);
+  scroll-initial-target: nearest;
 }
 .count {
   min-width: 24px;
@@ -196,6 +205,11 @@ main {
   .shell,
   .review {
     grid-template-columns: minmax(0, 1fr);
+  }
+  .sidebar {
+    position: static;
+    height: auto;
+    max-height: 60vh;
   }
   main {
     padding: 20px;

@@ -17,7 +17,13 @@ const CAUSE_STYLES: Record<Schemas['CampaignCause'], { name: IconName; tone: Ton
   other: { name: 'hand-heart-outline', tone: 'accent' },
 };
 
-export function CampaignSummary({ campaign }: { campaign: Schemas['CampaignResponse'] }) {
+interface CampaignSummaryProps {
+  campaign: Schemas['CampaignResponse'];
+  /** Limits the title and the institution's name, for a list. */
+  lineCount?: number;
+}
+
+export function CampaignSummary({ campaign, lineCount }: CampaignSummaryProps) {
   const { t } = useTranslation();
   const { collected, target, endsOn } = campaign;
   const title = pickText(campaign.title);
@@ -26,8 +32,10 @@ export function CampaignSummary({ campaign }: { campaign: Schemas['CampaignRespo
       <Row>
         <IconBadge {...CAUSE_STYLES[campaign.cause]} size={48} />
         <Column isFlexible>
-          <Text variant="section">{title}</Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="section" numberOfLines={lineCount}>
+            {title}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={lineCount}>
             {t(`giving.purposes.${campaign.kind}`)} · {campaign.institution.name}
           </Text>
         </Column>

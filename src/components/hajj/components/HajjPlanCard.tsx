@@ -101,6 +101,7 @@ export function HajjPlanCard({ plan }: { plan: Schemas['HajjPlanResponse'] }) {
           title={t('hajj.plan.stopTitle')}
           text={t('hajj.plan.stopText')}
           action={{
+            variant: 'destructive',
             label: t('hajj.plan.stop'),
             needsConnection: true,
             isLoading: stopping.isPending,

@@ -30,7 +30,9 @@ export function SeriesCard({ series, onPress }: { series: Series; onPress: () =>
       <Card gap="md">
         <Row>
           <Column isFlexible>
-            <Text variant="rowTitle">{series.name}</Text>
+            <Text variant="rowTitle" numberOfLines={2}>
+              {series.name}
+            </Text>
           </Column>
           <Pill
             {...STATUS_STYLES[series.status]}

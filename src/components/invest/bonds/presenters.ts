@@ -16,7 +16,7 @@ export function getBondContract(t: TFunction): Contract {
 export function getCouponRateRow(couponRate: string, t: TFunction): DetailItem {
   return {
     label: t('invest.bonds.couponRate'),
-    value: t('invest.bonds.fixedRate', { rate: formatRate(couponRate) }),
+    value: t('invest.perYear', { rate: formatRate(couponRate) }),
   };
 }
 

@@ -11,7 +11,6 @@ import { groupThousands } from '../../../utils/formatNumbers';
 import { createRupiahField } from '../../../utils/formFields';
 import {
   Card,
-  ChipGroup,
   ContractDisclosure,
   DetailList,
   FieldFrame,
@@ -19,12 +18,12 @@ import {
   QueryScreen,
   QueryView,
   Screen,
+  SegmentedTabs,
   Skeleton,
   Text,
 } from '../../common';
 import { usePaymentFlow } from '../../payment';
 import { ContinueFooter } from '../components/ContinueFooter';
-import { formatTenor } from '../products';
 import { getDepositContract, getTermRows } from './presenters';
 import { RolloverCard } from './RolloverCard';
 
@@ -75,9 +74,9 @@ function DepositForm({ minimum }: { minimum: number }) {
         hint={t('invest.deposits.minimumHint', { minimum })}
         isLarge
       />
-      <FieldFrame label={t('invest.tenor')}>
-        <ChipGroup
-          options={TENORS.map((value) => ({ value, label: formatTenor(value, t) }))}
+      <FieldFrame label={t('invest.deposits.tenorInMonths')}>
+        <SegmentedTabs
+          options={TENORS.map((value) => ({ value, label: String(value) }))}
           value={tenorMonths}
           onChange={setTenorMonths}
         />

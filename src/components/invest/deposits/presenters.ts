@@ -29,7 +29,7 @@ export function getTermRows({ ratio, maturityDate, estimate }: Terms, t: TFuncti
     ? [
         {
           label: t('invest.deposits.indicativeRate'),
-          value: t('invest.deposits.perYear', { rate: formatRate(estimate.annualRate) }),
+          value: t('invest.perYear', { rate: formatRate(estimate.annualRate) }),
         },
         {
           label: t('invest.deposits.indicativeProfit'),

@@ -17,14 +17,10 @@ export function GoldPriceCard() {
       {({ buyPerGram, sellPerGram, pauseReason, at }) => (
         <Column gap="md">
           <Card gap="xs">
-            <Row gap="sm" justify="space-between" style={styles.prices}>
+            <Row gap="xs">
               <Price label={t('invest.gold.buyPrice')} value={buyPerGram} />
               <Price label={t('invest.gold.sellPrice')} value={sellPerGram} />
-              {pauseReason ? (
-                <Pill tone="warning" label={t('invest.gold.pausedPill')} />
-              ) : (
-                isOnline && <RefreshCountdown fetchedAt={query.dataUpdatedAt} />
-              )}
+              {isOnline && !pauseReason && <RefreshCountdown fetchedAt={query.dataUpdatedAt} />}
             </Row>
             {!isOnline && (
               <Text variant="caption" color="textMuted">
@@ -47,11 +43,13 @@ export function GoldPriceCard() {
 
 function Price({ label, value }: { label: string; value: number }) {
   return (
-    <Column>
+    <Column style={styles.price}>
       <Text variant="caption" color="textMuted">
         {label}
       </Text>
-      <Text variant="label">{formatRupiah(value)}</Text>
+      <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
+        {formatRupiah(value)}
+      </Text>
     </Column>
   );
 }
@@ -67,4 +65,7 @@ function RefreshCountdown({ fetchedAt }: { fetchedAt: number }) {
   );
 }
 
-const styles = StyleSheet.create({ prices: { flexWrap: 'wrap' }, countdown: { minWidth: 52 } });
+const styles = StyleSheet.create({
+  price: { flexGrow: 1, flexShrink: 1 },
+  countdown: { minWidth: 48 },
+});

@@ -7,7 +7,6 @@ import { spacing } from '../../../theme';
 import { Button, Column, HeroCard, Text } from '../../common';
 import { formatSurahFacts } from '../utils/formatSurah';
 import { BASMALAH, findSurah, hasBasmalahHeader, type Surah, type SurahText } from '../utils/quran';
-import { saveBookmark } from '../worshipStore';
 import { ArabicText } from './ArabicText';
 import { AyahRow } from './AyahRow';
 
@@ -60,6 +59,7 @@ interface AyahListProps {
   text: SurahText;
   initialAyahNumber: number;
   arabicFontSize: number;
+  onAyahChange: (ayahNumber: number) => void;
 }
 
 /**
@@ -74,8 +74,14 @@ async function scrollUntilStable(list: FlashListRef<number>, index: number): Pro
   }
 }
 
-/** Opens at `initialAyahNumber`, and then saves the first visible ayah as the bookmark. */
-export function AyahList({ surah, text, initialAyahNumber, arabicFontSize }: AyahListProps) {
+/** Opens at `initialAyahNumber`, and then reports the first visible ayah. */
+export function AyahList({
+  surah,
+  text,
+  initialAyahNumber,
+  arabicFontSize,
+  onAyahChange,
+}: AyahListProps) {
   const list = useRef<FlashListRef<number>>(null);
   const [isPositioned, setIsPositioned] = useState(initialAyahNumber === 1);
   const ayahNumbers = text.arabic.map((_, index) => index + 1);
@@ -83,13 +89,13 @@ export function AyahList({ surah, text, initialAyahNumber, arabicFontSize }: Aya
   const scrollToInitialAyah = async () => {
     if (list.current && !isPositioned) {
       await scrollUntilStable(list.current, initialAyahNumber - 1);
-      saveBookmark(surah.number, initialAyahNumber);
+      onAyahChange(initialAyahNumber);
       setIsPositioned(true);
     }
   };
-  const saveFirstAyah = ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
+  const reportFirstAyah = ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
     if (isPositioned && viewableItems.length > 0) {
-      saveBookmark(surah.number, Math.min(...viewableItems.map(({ item }) => item)));
+      onAyahChange(Math.min(...viewableItems.map(({ item }) => item)));
     }
   };
 
@@ -109,7 +115,7 @@ export function AyahList({ surah, text, initialAyahNumber, arabicFontSize }: Aya
         )}
         onLoad={scrollToInitialAyah}
         viewabilityConfig={VIEWABILITY_CONFIG}
-        onViewableItemsChanged={saveFirstAyah}
+        onViewableItemsChanged={reportFirstAyah}
         ListHeaderComponent={<SurahHeader surah={surah} />}
         ListFooterComponent={<SurahFooter surah={surah} />}
         contentContainerStyle={styles.content}

@@ -14,11 +14,10 @@
   <button class="button secondary">Filter</button>
   {% if request.args.customer_id %}<a href="{{ request.path }}">Show all customers</a>{% endif %}
 </form>
-{% call(event) ui.table(['Time', 'Staff', 'Action', 'Customer', 'Details'], page.items, empty='No entries.') %}
-<td class="nowrap">{{ event.created_at | display }}</td>
-<td class="nowrap">{{ event.staff.full_name if event.staff else 'Server command' }}</td>
-<td><strong>{{ event.action | humanize }}</strong>{% if event.subject_id %}<small>{{ event.subject_id }}</small>{% endif %}</td>
-<td>
+{% call(event) ui.table(['Staff and time', 'Action', 'Customer', 'Details'], page.items, empty='No entries.') %}
+<td class="nowrap">{{ event.staff.full_name if event.staff else 'Server command' }}<small>{{ event.created_at | display }}</small></td>
+<td class="nowrap"><strong>{{ event.action | humanize }}</strong>{% if event.subject_id %}<small>{{ event.subject_id }}</small>{% endif %}</td>
+<td class="nowrap">
   {% if event.customer %}
   <a href="{{ url_for('console.customers.show_customer', customer_id=event.customer_id) }}">{{ event.customer.full_name or event.customer.phone }}</a>
   {% else %}—{% endif %}

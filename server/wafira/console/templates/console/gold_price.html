@@ -2,7 +2,7 @@
 {% import "console/macros.html" as ui %}
 {% block title %}Gold price{% endblock %}
 {% block subtitle %}The buyback price comes from the market-data partner every minute.{% endblock %}
-{% block actions %}<a class="button" href="{{ url_for('console.settings.edit_settings', key='gold') }}">Edit the spread</a>{% endblock %}
+{% block actions %}<a class="button secondary" href="{{ url_for('console.settings.edit_settings', key='gold') }}">Edit the spread</a>{% endblock %}
 {% block content %}
 {% if price %}
 {{ ui.figures([

@@ -31,10 +31,12 @@
 </section>
 {% endmacro %}
 
+{% macro detail(label, item) %}<div><dt>{{ label }}</dt><dd>{{ value(item) }}</dd></div>{% endmacro %}
+
 {# items: (label, value) pairs. #}
 {% macro details(items) %}
 <dl class="details">
-  {% for label, item in items %}<div><dt>{{ label }}</dt><dd>{{ value(item) }}</dd></div>{% endfor %}
+  {% for label, item in items %}{{ detail(label, item) }}{% endfor %}
 </dl>
 {% endmacro %}
 
@@ -103,7 +105,8 @@
 <form class="form" method="post" {% if action %}action="{{ action }}"{% endif %}>
   {{ csrf_input() }}
   {% for error in model.form_errors %}{{ notice(error, 'error') }}{% endfor %}
-  {% for item in model %}{{ field(item) }}{% endfor %}
+  {% for item in model if item.type != 'BooleanField' %}{{ field(item) }}{% endfor %}
+  {% for item in model if item.type == 'BooleanField' %}{{ field(item) }}{% endfor %}
   <div class="actions">
     <button class="button {{ variant }}">{{ submit_label }}</button>
     {% if back_url %}<a class="button secondary" href="{{ back_url }}">Cancel</a>{% endif %}

@@ -19,7 +19,7 @@ export function ApplicationRow({
     <ListRow
       {...PRODUCT_STYLES[product]}
       title={t(`financing.products.${product}`)}
-      subtitle={`${formatRupiah(amount)} · ${formatDate(createdAt)}`}
+      subtitle={`${formatRupiah(amount)}\n${formatDate(createdAt)}`}
       trailing={
         <Pill {...STATUS_STYLES[status]} label={t(`financing.applications.statuses.${status}`)} />
       }

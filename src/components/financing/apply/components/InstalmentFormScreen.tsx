@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useBackHandler } from '../../../../hooks/useBackHandler';
 import { formatRate, formatRupiah } from '../../../../utils/formatNumbers';
-import { Card, Column, Notice, Row, Screen, SectionHeader, Text } from '../../../common';
+import { Card, Divider, Notice, Row, Screen, SectionHeader, Text } from '../../../common';
 import { PhotoCapture } from '../../../onboarding';
 import { Schedule } from '../../components/Schedule';
 import { TermsDetails } from '../../components/TermsDetails';
@@ -56,6 +57,7 @@ export function InstalmentFormScreen({
 
   const footer = (
     <>
+      {!!terms && <Divider />}
       {exceededCheck && (
         <Notice
           tone="warning"
@@ -66,10 +68,8 @@ export function InstalmentFormScreen({
         />
       )}
       {terms?.kind === 'instalment' && (
-        <Row aria-live="polite">
-          <Column isFlexible>
-            <Text color="textMuted">{t('financing.terms.monthlyAmount')}</Text>
-          </Column>
+        <Row justify="space-between" aria-live="polite" style={styles.monthlyAmount}>
+          <Text color="textMuted">{t('financing.applications.form.perMonth')}</Text>
           <Text
             variant="title"
             color={simulation.isUpdating ? 'textMuted' : 'text'}
@@ -104,3 +104,5 @@ export function InstalmentFormScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ monthlyAmount: { flexWrap: 'wrap', rowGap: 0 } });

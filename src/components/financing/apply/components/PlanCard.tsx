@@ -45,9 +45,6 @@ export function PlanCard({ plan, isSelected, onSelect }: PlanCardProps) {
           <IconBadge name={PRODUCT_STYLES.gold_instalment.icon} tone="gold" />
           <Column isFlexible>
             <Text variant="rowTitle">{getProductTitle('gold_instalment', grams, t)}</Text>
-            <Text variant="caption" color="textMuted">
-              {progressLabel}
-            </Text>
           </Column>
           {isEligible ? (
             <Pill tone="success" label={t('financing.pawns.eligible')} />
@@ -55,7 +52,12 @@ export function PlanCard({ plan, isSelected, onSelect }: PlanCardProps) {
             <Icon name="chevron-right" size={20} color="textMuted" />
           )}
         </Row>
-        <ProgressBar progress={paidCount / tenorMonths} label={progressLabel} tone="gold" />
+        <Column gap="sm">
+          <ProgressBar progress={paidCount / tenorMonths} label={progressLabel} tone="gold" />
+          <Text variant="caption" color="textMuted">
+            {progressLabel}
+          </Text>
+        </Column>
         {!isEligible && (
           <Column gap="sm" align="flex-start">
             <Pill tone="warning" icon="lock-outline" label={t('financing.pawns.notEligible')} />

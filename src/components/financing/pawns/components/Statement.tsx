@@ -6,7 +6,7 @@ import { formatRate, formatRupiah } from '../../../../utils/formatNumbers';
 import { Button, Card, Divider, ListRow, SectionHeader } from '../../../common';
 import type { Pawn } from '../../types';
 
-/** One term's loan, fees and payments fit; each renewal adds as many lines. */
+/** A term has 8 storage fees, and each renewal adds as many. */
 const COLLAPSED_LINE_COUNT = 12;
 
 function StatementRow({ line }: { line: Pawn['statement'][number] }) {

@@ -9,7 +9,7 @@
     {% call ui.card('Customer') %}
     {{ ui.details([
       ('Name', customer.full_name),
-      ('Birth date', customer.birth_date),
+      ('Date of birth', customer.birth_date),
       ('Occupation', (customer.occupation or '') | humanize),
       ('Income band at opening', customer.income_band | display),
     ]) }}
@@ -29,14 +29,14 @@
 
     {% if terms.grams %}
     {% call ui.card('Collateral') %}
-    {{ ui.details([('Gold (grams)', terms.grams), ('Price per gram', terms.price_per_gram | rupiah)]) }}
-    {% if plan %}
-    {{ ui.details([
-      ('Source', 'Gold instalment plan'),
-      ('Instalments paid', plan.paid_count ~ ' of ' ~ plan.tenor_months),
-      ('Next due date', plan.next_due_date),
-    ]) }}
-    {% elif terms.kind == 'pawn' %}{{ ui.details([('Source', 'Gold holding')]) }}{% endif %}
+    {{ ui.details(
+      [('Gold (grams)', terms.grams), ('Price per gram', terms.price_per_gram | rupiah)]
+      + ([('Source', 'Gold instalment plan' if plan else 'Gold holding')] if terms.kind == 'pawn' else [])
+      + ([
+        ('Instalments paid', plan.paid_count ~ ' of ' ~ plan.tenor_months),
+        ('Next due date', plan.next_due_date),
+      ] if plan else [])
+    ) }}
     {% endcall %}
     {% endif %}
 
@@ -95,10 +95,13 @@
       {{ ui.post_button(url_for('.start_review', subject_id=application.id), 'Mark as in review', variant='secondary') }}
       {% endif %}
     </div>
+    <hr />
     {{ ui.form(form, 'Reject', variant='danger') }}
     {% else %}
-    {% for event in application.events %}{{ ui.details([(event.status | display, event.created_at)]) }}{% endfor %}
-    {% if application.reason %}{{ ui.details([('Reason', application.reason)]) }}{% endif %}
+    <dl class="details">
+      {% for event in application.events %}{{ ui.detail(event.status | display, event.created_at) }}{% endfor %}
+      {% if application.reason %}{{ ui.detail('Reason', application.reason) }}{% endif %}
+    </dl>
     {% endif %}
     {% endcall %}
   </div>
