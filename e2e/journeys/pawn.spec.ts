@@ -71,3 +71,20 @@ test('a pawn is renewed, left overdue and sold', async ({ page, phone, bank }) =
   await phone.expectText(/We sold 9,04 gram of 10 gram/);
   await phone.capture('financing/pawn-sold');
 });
+
+test('a cancelled pawn is applied for again with its released gold', async ({ phone, bank }) => {
+  const customer = await bank.createCustomer();
+  await giveGoldPlan(bank, customer, 20);
+  await bank.callApi('/dev/gold/grams', { grams: 4 }, customer);
+  await phone.launch(customer);
+  await phone.tap('Financing');
+  await phone.tap('Work out my cash');
+  await phone.expectText('Rp 6.775.000');
+  await phone.tap('Apply for the pawn');
+  await phone.tap('Cancel application');
+  await phone.tap('Yes, cancel it');
+
+  await phone.tap('Apply again');
+
+  await phone.expectText('You have 4 gram available.');
+});

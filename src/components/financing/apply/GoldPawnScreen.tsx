@@ -66,9 +66,9 @@ function GoldPawnForm({
     useRoute<RootScreenProps<'GoldPawn'>['route']>().params?.planId ?? previous?.order.planId;
   const eligibleIds = plans.filter((plan) => plan.isEligible).map((plan) => plan.id);
   const hasGold = Number(freeGrams) > 0;
-  const [source, setSource] = useState<'holding' | 'plan'>(
-    requestedPlanId || (!hasGold && plans.length) ? 'plan' : 'holding'
-  );
+  const [chosenSource, setChosenSource] = useState<'holding' | 'plan'>();
+  const source =
+    chosenSource ?? (requestedPlanId || (!hasGold && plans.length) ? 'plan' : 'holding');
   const [isBorrowingLess, setIsBorrowingLess] = useState(!!previous?.order.loanAmount);
   const isPlan = source === 'plan';
 
@@ -76,7 +76,9 @@ function GoldPawnForm({
   const { control, setValue, trigger } = useForm({
     mode: 'onTouched',
     resolver: zodResolver(orderSchema),
-    defaultValues: {
+    // `options` can be a cached response, so unedited fields follow it as it refreshes.
+    resetOptions: { keepDirtyValues: true },
+    values: {
       product: 'gold_pawn' as const,
       grams: toGramsText(previous?.order.grams ?? freeGrams),
       planId: requestedPlanId ?? '',
@@ -94,7 +96,7 @@ function GoldPawnForm({
 
   const toggleBorrowingLess = (isOn: boolean) => {
     setIsBorrowingLess(isOn);
-    setValue('loanAmount', '', { shouldValidate: true });
+    setValue('loanAmount', '', { shouldValidate: true, shouldDirty: true });
   };
 
   const holdingField = hasGold ? (
@@ -109,7 +111,9 @@ function GoldPawnForm({
           variant="link"
           label={t('financing.pawns.useAll')}
           style={styles.useAll}
-          onPress={() => setValue('grams', toGramsText(freeGrams), { shouldValidate: true })}
+          onPress={() =>
+            setValue('grams', toGramsText(freeGrams), { shouldValidate: true, shouldDirty: true })
+          }
         />
       }
     />
@@ -122,7 +126,7 @@ function GoldPawnForm({
         key={plan.id}
         plan={plan}
         isSelected={plan.id === planId}
-        onSelect={() => setValue('planId', plan.id)}
+        onSelect={() => setValue('planId', plan.id, { shouldDirty: true })}
       />
     ))
   ) : (
@@ -150,7 +154,7 @@ function GoldPawnForm({
           { value: 'plan', label: t('financing.products.gold_instalment') },
         ]}
         value={source}
-        onChange={setSource}
+        onChange={setChosenSource}
       />
       {isPlan ? planCards : holdingField}
       {isPlan && plans.length > 0 && !hasCollateral && (

@@ -1,10 +1,10 @@
-import { FlashList, type FlashListRef, type ViewToken } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { FlashList, type ViewToken } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import { spacing } from '../../../theme';
 import { Button, Column, HeroCard, Text } from '../../common';
+import { useInitialScroll } from '../hooks/useInitialScroll';
 import { formatSurahFacts } from '../utils/formatSurah';
 import { BASMALAH, findSurah, hasBasmalahHeader, type Surah, type SurahText } from '../utils/quran';
 import { ArabicText } from './ArabicText';
@@ -62,18 +62,6 @@ interface AyahListProps {
   onAyahChange: (ayahNumber: number) => void;
 }
 
-/**
- * Scrolling measures the rows above `index`, which moves that row, so it repeats until the row's
- * position is stable. `initialScrollIndex` stops after 100 ms, several rows away on a slow device.
- */
-async function scrollUntilStable(list: FlashListRef<number>, index: number): Promise<void> {
-  let previousTop;
-  while (previousTop !== list.getLayout(index)?.y) {
-    previousTop = list.getLayout(index)?.y;
-    await list.scrollToIndex({ index });
-  }
-}
-
 /** Opens at `initialAyahNumber`, and then reports the first visible ayah. */
 export function AyahList({
   surah,
@@ -82,17 +70,11 @@ export function AyahList({
   arabicFontSize,
   onAyahChange,
 }: AyahListProps) {
-  const list = useRef<FlashListRef<number>>(null);
-  const [isPositioned, setIsPositioned] = useState(initialAyahNumber === 1);
+  const { isPositioned, listProps } = useInitialScroll(initialAyahNumber - 1, () =>
+    onAyahChange(initialAyahNumber)
+  );
   const ayahNumbers = text.arabic.map((_, index) => index + 1);
 
-  const scrollToInitialAyah = async () => {
-    if (list.current && !isPositioned) {
-      await scrollUntilStable(list.current, initialAyahNumber - 1);
-      onAyahChange(initialAyahNumber);
-      setIsPositioned(true);
-    }
-  };
   const reportFirstAyah = ({ viewableItems }: { viewableItems: ViewToken<number>[] }) => {
     if (isPositioned && viewableItems.length > 0) {
       onAyahChange(Math.min(...viewableItems.map(({ item }) => item)));
@@ -102,7 +84,7 @@ export function AyahList({
   return (
     <View testID="ayah-list" style={[styles.list, !isPositioned && styles.hidden]}>
       <FlashList
-        ref={list}
+        {...listProps}
         data={ayahNumbers}
         keyExtractor={String}
         renderItem={({ item }) => (
@@ -113,7 +95,6 @@ export function AyahList({
             arabicFontSize={arabicFontSize}
           />
         )}
-        onLoad={scrollToInitialAyah}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportFirstAyah}
         ListHeaderComponent={<SurahHeader surah={surah} />}
