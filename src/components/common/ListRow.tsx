@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
   },
   // A value that would leave the description less than its basis moves below it.
-  description: { flexGrow: 1, flexShrink: 1, flexBasis: 96 },
+  description: { flexGrow: 1, flexShrink: 1, flexBasis: '42%' },
   value: { maxWidth: '100%' },
 });
