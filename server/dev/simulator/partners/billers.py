@@ -7,7 +7,13 @@ from decimal import Decimal
 from flask import Blueprint, request
 
 from dev import bill_samples
-from dev.bill_samples import SAMPLE_BILLERS, SampleAccount, SampleBill, Text
+from dev.bill_samples import SAMPLE_BILLERS, Text
+from dev.sample_bill_accounts import (
+    SampleAccount,
+    SampleBill,
+    create_school_accounts,
+    create_utility_account,
+)
 from dev.simulator.core import get_simulator
 from dev.simulator.snap import (
     SnapReply,
@@ -35,7 +41,7 @@ WALLET_CAPACITY = 2_000_000
 @dataclass
 class BillerBook:
     accounts: dict[tuple[str, str], SampleAccount] = field(
-        default_factory=lambda: bill_samples.create_school_accounts(get_business_date())
+        default_factory=lambda: create_school_accounts(get_business_date())
     )
     wallet_balances: dict[tuple[str, str], int] = field(default_factory=dict)
 
@@ -50,14 +56,14 @@ def find_account(code: str, number: str) -> SampleAccount | None:
     if number.endswith(bill_samples.UNKNOWN_NUMBER_SUFFIX):
         return None
     if code not in SAMPLE_BILLERS:
-        template = bill_samples.create_school_accounts(get_business_date())[
+        template = create_school_accounts(get_business_date())[
             bill_samples.SCHOOL_CODE, bill_samples.STUDENT_NUMBER
         ]
         return accounts.setdefault((code, number), template)
     if category is BillerCategory.EDUCATION:
         return accounts.get((code, number))
     return accounts.setdefault(
-        (code, number), bill_samples.create_utility_account(category, get_business_date())
+        (code, number), create_utility_account(category, get_business_date())
     )
 
 
