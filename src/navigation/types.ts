@@ -11,7 +11,6 @@ import type { InvestParamList } from './params/invest';
 import type { NotificationsParamList } from './params/notifications';
 import type { OnboardingParamList } from './params/onboarding';
 import type { ProfileParamList } from './params/profile';
-import type { PromotionsParamList } from './params/promotions';
 import type { QrParamList } from './params/qr';
 import type { SupportParamList } from './params/support';
 import type { TransferParamList } from './params/transfer';
@@ -31,7 +30,6 @@ type FeatureParamLists = CoreParamList &
   NotificationsParamList &
   OnboardingParamList &
   ProfileParamList &
-  PromotionsParamList &
   QrParamList &
   SupportParamList &
   TransferParamList &
