@@ -27,6 +27,11 @@ queryClient.setDefaultOptions({
   queries: { ...defaultOptions.queries, gcTime: Infinity },
 });
 
+// The app's clock and the navigator run on real timers, which fire between steps, outside `act`.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
 afterEach(async () => {
   cleanup();
   cannedApi?.stop();

@@ -3,11 +3,6 @@ import { billResponses, createBillInquiry, createBillQuote } from '../../../dev/
 import { answerInTurn, Refusal } from '../../../dev/api/server';
 import { pressButton, renderApp } from '../../../dev/testing/renderApp';
 
-// The app's clock and the navigator run on real timers, which fire between steps, outside `act`.
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 async function continueWithSavedStudent(responses) {
   const api = await renderApp({ responses: { ...billResponses, ...responses } });
   await pressButton('Bills');
