@@ -1,12 +1,14 @@
 """The application factory."""
 
 from collections.abc import Hashable, Sequence
+from functools import partial
 from pathlib import Path
 
 from flask import Response, request
 from flask_jwt_extended import JWTManager
 from flask_migrate import Migrate
 from flask_openapi3 import Info, OpenAPI  # type: ignore[attr-defined]
+from sqlalchemy.engine.interfaces import DBAPIConnection
 from werkzeug.middleware.proxy_fix import ProxyFix
 
 from wafira.api.error_responses import ErrorResponse, raise_invalid_request, register_error_handlers
@@ -46,16 +48,22 @@ def add_response_headers(response: Response) -> Response:
     return response
 
 
-def configure_database(app: OpenAPI, config: Config) -> None:
-    options = (
-        f"-c timezone=UTC -c statement_timeout={config.statement_timeout_seconds}s "
-        f"-c lock_timeout={config.lock_timeout_seconds}s"
+def configure_connection(config: Config, connection: DBAPIConnection, _: object) -> None:
+    """Uses SET, since a connection pooler refuses these as start-up options."""
+    connection.cursor().execute(
+        "SET timezone = 'UTC'; SET statement_timeout = %s; SET lock_timeout = %s",
+        (f"{config.statement_timeout_seconds}s", f"{config.lock_timeout_seconds}s"),
     )
+    connection.commit()
+
+
+def configure_database(app: OpenAPI, config: Config) -> None:
     app.config["SQLALCHEMY_DATABASE_URI"] = to_sqlalchemy_url(config.database_url)
     app.config["SQLALCHEMY_ENGINE_OPTIONS"] = {
         "hide_parameters": True,
         "max_overflow": 25,
-        "connect_args": {"options": options, "connect_timeout": 5},
+        "pool_events": [(partial(configure_connection, config), "connect")],
+        "connect_args": {"connect_timeout": 5},
     }
     db.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY), render_as_batch=False)
