@@ -8,15 +8,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { api, invalidatePath, type Schemas } from '../../services/api';
 import { createParsedField } from '../../utils/formFields';
 import { VerificationSteps, type Verification } from '../auth';
-import {
-  Button,
-  ErrorNotice,
-  Introduction,
-  NewPinPage,
-  Screen,
-  TextField,
-  useFormText,
-} from '../common';
+import { Button, Introduction, NewPinPage, Screen, TextField, useFormText } from '../common';
 import {
   editCardNumberText,
   editExpiryText,
@@ -52,6 +44,7 @@ function CardDetailsStep({
     <Screen
       title={t('card.issued.action')}
       step={{ number: 1, count: STEP_COUNT }}
+      error={start.error}
       footer={
         <Button
           label={t('common.continue')}
@@ -78,7 +71,6 @@ function CardDetailsStep({
         inputMode="numeric"
         autoComplete="off"
       />
-      <ErrorNotice error={start.error} />
     </Screen>
   );
 }

@@ -7,16 +7,7 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { api, type Schemas } from '../../services/api';
 import { formatRate, formatRupiah } from '../../utils/formatNumbers';
 import { createRupiahField } from '../../utils/formFields';
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  FormAmountField,
-  Notice,
-  QueryView,
-  RadioList,
-  Screen,
-} from '../common';
+import { Button, Card, FormAmountField, Notice, QueryView, RadioList, Screen } from '../common';
 import { PaymentSheet, usePaymentFlow } from '../payment';
 import { BillSummary } from './components/BillSummary';
 
@@ -50,17 +41,15 @@ export function CardPaymentScreen() {
   return (
     <Screen
       title={t('card.bill.pay')}
+      error={flow.quoteError}
       footer={
-        <>
-          <ErrorNotice error={flow.quoteError} />
-          <Button
-            label={t('common.continue')}
-            needsConnection
-            isDisabled={!outstanding}
-            isLoading={flow.isQuoting}
-            onPress={handleContinue}
-          />
-        </>
+        <Button
+          label={t('common.continue')}
+          needsConnection
+          isDisabled={!outstanding}
+          isLoading={flow.isQuoting}
+          onPress={handleContinue}
+        />
       }
     >
       <QueryView query={query}>

@@ -16,6 +16,7 @@ export function CampaignScreen({ route }: RootScreenProps<'Campaign'>) {
     <Screen
       title={t('giving.campaign')}
       onRefresh={query.refetch}
+      error={form.flow.quoteError}
       footer={query.data?.isOpen && <GiftFooter form={form} />}
     >
       <QueryView query={query}>

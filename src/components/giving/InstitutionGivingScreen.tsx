@@ -17,6 +17,7 @@ export function InstitutionGivingScreen({ route }: RootScreenProps<'InstitutionG
   return (
     <Screen
       title={t(isCharity ? 'giving.charityTitle' : 'giving.directTitle')}
+      error={form.flow.quoteError}
       footer={institution && <GiftFooter form={form} />}
     >
       <QueryView query={query}>

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
-import { Button, ErrorNotice, QueryView, Screen } from '../common';
+import { Button, QueryView, Screen } from '../common';
 import { PaymentSheet, usePaymentFlow } from '../payment';
 import { InstitutionChoice } from './components/InstitutionChoice';
 import { ZakatAssessment } from './components/ZakatAssessment';
@@ -26,19 +26,16 @@ export function ZakatResultScreen({ route, navigation }: RootScreenProps<'ZakatR
 
   const footer = isDue ? (
     institutionId && (
-      <>
-        <ErrorNotice error={flow.quoteError} />
-        <Button
-          label={t('giving.zakat.pay')}
-          needsConnection
-          isLoading={flow.isQuoting}
-          onPress={() =>
-            flow.startPayment(() =>
-              api.post('/zakat/quotes', { body: { ...declaration, institutionId } })
-            )
-          }
-        />
-      </>
+      <Button
+        label={t('giving.zakat.pay')}
+        needsConnection
+        isLoading={flow.isQuoting}
+        onPress={() =>
+          flow.startPayment(() =>
+            api.post('/zakat/quotes', { body: { ...declaration, institutionId } })
+          )
+        }
+      />
     )
   ) : (
     <Button
@@ -51,6 +48,7 @@ export function ZakatResultScreen({ route, navigation }: RootScreenProps<'ZakatR
     <Screen
       title={t(`giving.zakat.labels.${declaration.basis}`)}
       onRefresh={query.refetch}
+      error={flow.quoteError}
       footer={query.data && footer}
     >
       <QueryView query={query}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { api } from '../../services/api';
 import { createRupiahField } from '../../utils/formFields';
-import { Button, ErrorNotice, FormAmountField, Notice, QueryView, Screen } from '../common';
+import { Button, FormAmountField, Notice, QueryView, Screen } from '../common';
 import { PaymentSheet, usePaymentFlow } from '../payment';
 import { useHajjOverview } from './hooks/useHajjOverview';
 
@@ -27,6 +27,7 @@ export function HajjDepositScreen() {
   return (
     <Screen
       title={t(isOpening ? 'hajj.open' : 'hajj.deposit.title')}
+      error={flow.quoteError}
       footer={
         query.data && (
           <Button
@@ -55,7 +56,6 @@ export function HajjDepositScreen() {
           </>
         )}
       </QueryView>
-      <ErrorNotice error={flow.quoteError} />
       <PaymentSheet flow={flow} />
     </Screen>
   );

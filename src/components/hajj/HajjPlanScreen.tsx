@@ -9,7 +9,7 @@ import { useAppNavigation } from '../../hooks/useAppNavigation';
 import { api, type Account, type Schemas } from '../../services/api';
 import { groupThousands } from '../../utils/formatNumbers';
 import { createRupiahField } from '../../utils/formFields';
-import { Button, ErrorNotice, FormAmountField, QueryView, Screen, SelectField } from '../common';
+import { Button, FormAmountField, QueryView, Screen, SelectField } from '../common';
 import { DayOfMonthPicker } from './components/DayOfMonthPicker';
 import { PlanAuthorizationSheet, type PlanDraft } from './components/PlanAuthorizationSheet';
 import { useHajjOverview } from './hooks/useHajjOverview';
@@ -68,17 +68,15 @@ function HajjPlanForm({ overview: { plan, minDeposit }, accounts }: HajjPlanForm
   return (
     <Screen
       title={t('hajj.plan.title')}
+      error={previewing.error}
       footer={
-        <>
-          <ErrorNotice error={previewing.error} />
-          <Button
-            label={t('common.continue')}
-            needsConnection
-            isDisabled={!source}
-            isLoading={previewing.isPending}
-            onPress={handleContinue}
-          />
-        </>
+        <Button
+          label={t('common.continue')}
+          needsConnection
+          isDisabled={!source}
+          isLoading={previewing.isPending}
+          onPress={handleContinue}
+        />
       }
     >
       <FormAmountField

@@ -3,15 +3,7 @@ import { useApiQuery } from '../../../hooks/useApiQuery';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { RootScreenProps } from '../../../navigation/types';
 import { api, invalidatePath } from '../../../services/api';
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  Notice,
-  QueryScreen,
-  Screen,
-  SectionHeader,
-} from '../../common';
+import { Button, Card, Notice, QueryScreen, Screen, SectionHeader } from '../../common';
 import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { FigureCard } from '../components/FigureCard';
 import { TermsDetails } from '../components/TermsDetails';
@@ -67,15 +59,12 @@ function ApplicationDetails({ application }: { application: Application }) {
       const requestQuote = () =>
         api.post('/financing/acceptances/quotes', { body: { applicationId } });
       return (
-        <>
-          <ErrorNotice error={flow.quoteError} />
-          <Button
-            label={t('financing.applications.accept')}
-            needsConnection
-            isLoading={flow.isQuoting}
-            onPress={() => flow.startPayment(requestQuote)}
-          />
-        </>
+        <Button
+          label={t('financing.applications.accept')}
+          needsConnection
+          isLoading={flow.isQuoting}
+          onPress={() => flow.startPayment(requestQuote)}
+        />
       );
     }
     if (status === 'disbursed') {
@@ -98,6 +87,7 @@ function ApplicationDetails({ application }: { application: Application }) {
   return (
     <Screen
       title={getProductTitle(product, terms.grams, t)}
+      error={flow.quoteError}
       footer={renderAction()}
       onRefresh={() => invalidatePath('/financing')}
     >

@@ -8,7 +8,6 @@ import { formatRupiah } from '../../../utils/formatNumbers';
 import {
   Button,
   Card,
-  ErrorNotice,
   ListRow,
   Notice,
   ProgressBar,
@@ -77,27 +76,25 @@ function ContractDetails({ contract }: { contract: InstalmentContract }) {
   const progressLabel = t('financing.contracts.progress', { paidCount, tenorMonths });
 
   const footer = nextInstalment && (
-    <>
-      <ErrorNotice error={flow.quoteError} />
-      <Button
-        label={t('financing.contracts.pay')}
-        needsConnection
-        isDisabled={contract.payableFrom !== null}
-        isLoading={flow.isQuoting}
-        onPress={() =>
-          flow.startPayment(() =>
-            api.post('/financing/instalments/quotes', {
-              body: { contractId, number: nextInstalment.number },
-            })
-          )
-        }
-      />
-    </>
+    <Button
+      label={t('financing.contracts.pay')}
+      needsConnection
+      isDisabled={contract.payableFrom !== null}
+      isLoading={flow.isQuoting}
+      onPress={() =>
+        flow.startPayment(() =>
+          api.post('/financing/instalments/quotes', {
+            body: { contractId, number: nextInstalment.number },
+          })
+        )
+      }
+    />
   );
 
   return (
     <Screen
       title={getProductTitle(product, summary.grams, t)}
+      error={flow.quoteError}
       footer={footer}
       onRefresh={() => invalidatePath('/financing')}
     >

@@ -12,7 +12,6 @@ import {
   Card,
   DetailList,
   Divider,
-  ErrorNotice,
   FormAmountField,
   QueryScreen,
   Screen,
@@ -46,6 +45,7 @@ function PartPaymentForm({ pawn }: { pawn: Pawn }) {
   return (
     <Screen
       title={t('financing.pawns.payPart')}
+      error={flow.quoteError}
       footer={
         <Button
           label={t('common.continue')}
@@ -64,7 +64,6 @@ function PartPaymentForm({ pawn }: { pawn: Pawn }) {
         autoFocus
         onSubmitEditing={() => handleContinue()}
       />
-      <ErrorNotice error={flow.quoteError} />
       <Card gap="md">
         <DetailList
           items={[

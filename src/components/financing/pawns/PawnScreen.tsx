@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { RootScreenProps } from '../../../navigation/types';
 import { api, invalidatePath } from '../../../services/api';
 import { useIsOnline } from '../../../services/connectivity';
-import { Button, Card, ErrorNotice, ListRow, QueryScreen, Screen } from '../../common';
+import { Button, Card, ListRow, QueryScreen, Screen } from '../../common';
 import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { SignedTermsRow } from '../components/SignedTermsRow';
 import type { Pawn } from '../types';
@@ -33,24 +33,20 @@ function PawnDetails({ pawn }: { pawn: Pawn }) {
   const hasDebt = debt.total > 0;
 
   const footer = hasDebt && (
-    <>
-      <ErrorNotice error={flow.quoteError} />
-      <Button
-        label={t(`financing.pawns.${isActive ? 'redeem' : 'payDebt'}`)}
-        needsConnection
-        isLoading={flow.isQuoting}
-        onPress={() =>
-          flow.startPayment(() =>
-            api.post('/financing/pawn-repayments/quotes', { body: { pawnId } })
-          )
-        }
-      />
-    </>
+    <Button
+      label={t(`financing.pawns.${isActive ? 'redeem' : 'payDebt'}`)}
+      needsConnection
+      isLoading={flow.isQuoting}
+      onPress={() =>
+        flow.startPayment(() => api.post('/financing/pawn-repayments/quotes', { body: { pawnId } }))
+      }
+    />
   );
 
   return (
     <Screen
       title={getProductTitle('gold_pawn', grams, t)}
+      error={flow.quoteError}
       footer={footer}
       onRefresh={() => invalidatePath('/financing')}
     >

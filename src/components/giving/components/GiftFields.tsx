@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice, FormAmountField } from '../../common';
+import { Button, FormAmountField } from '../../common';
 import { PaymentSheet } from '../../payment';
 import type { GiftForm } from '../hooks/useGiftForm';
 
@@ -25,14 +25,11 @@ export function GiftAmountField({ form }: { form: GiftForm }) {
 export function GiftFooter({ form }: { form: GiftForm }) {
   const { t } = useTranslation();
   return (
-    <>
-      <ErrorNotice error={form.flow.quoteError} />
-      <Button
-        label={t('common.continue')}
-        needsConnection
-        isLoading={form.flow.isQuoting}
-        onPress={form.submitGift}
-      />
-    </>
+    <Button
+      label={t('common.continue')}
+      needsConnection
+      isLoading={form.flow.isQuoting}
+      onPress={form.submitGift}
+    />
   );
 }

@@ -6,6 +6,7 @@ import { formatDate } from '../../../utils/formatDates';
 import { formatRupiah, groupThousands } from '../../../utils/formatNumbers';
 import {
   Amount,
+  Button,
   Card,
   ContractDisclosure,
   DetailList,
@@ -16,8 +17,7 @@ import {
   Screen,
   Text,
 } from '../../common';
-import { usePaymentFlow } from '../../payment';
-import { ContinueFooter } from '../components/ContinueFooter';
+import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { getBondContract, getTermRows } from './presenters';
 
 type Order = Schemas['BondOrderResponse'];
@@ -35,12 +35,14 @@ export function BondOrderScreen({ route }: RootScreenProps<'BondOrder'>) {
         <Screen
           title={order.series.name}
           onRefresh={query.refetch}
+          error={flow.quoteError}
           footer={
-            (order.isCancellable || flow.order) && (
-              <ContinueFooter
-                flow={flow}
+            order.isCancellable && (
+              <Button
                 variant="destructive"
                 label={t('invest.bonds.cancel')}
+                needsConnection
+                isLoading={flow.isQuoting}
                 onPress={handleCancel}
               />
             )
@@ -72,6 +74,7 @@ export function BondOrderScreen({ route }: RootScreenProps<'BondOrder'>) {
             />
           </Card>
           <ContractDisclosure contract={getBondContract(t)} />
+          <PaymentSheet flow={flow} />
         </Screen>
       )}
     </QueryScreen>

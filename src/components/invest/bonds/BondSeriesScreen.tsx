@@ -12,6 +12,7 @@ import { createParsedField } from '../../../utils/formFields';
 import { parseRupiah } from '../../../utils/parseInput';
 import {
   Amount,
+  Button,
   Card,
   ChipGroup,
   ContractDisclosure,
@@ -24,8 +25,7 @@ import {
   Screen,
   Text,
 } from '../../common';
-import { usePaymentFlow } from '../../payment';
-import { ContinueFooter } from '../components/ContinueFooter';
+import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { getIncomeRows } from '../products';
 import { getBondContract, getTermRows } from './presenters';
 import { getOfferWindowRow, type Series } from './SeriesCard';
@@ -84,9 +84,15 @@ function OrderForm({ series }: { series: Series }) {
   return (
     <Screen
       title={series.name}
+      error={flow.quoteError}
       footer={
         series.status === 'open' && (
-          <ContinueFooter flow={flow} label={t('invest.bonds.order')} onPress={handleOrder} />
+          <Button
+            label={t('invest.bonds.order')}
+            needsConnection
+            isLoading={flow.isQuoting}
+            onPress={handleOrder}
+          />
         )
       }
     >
@@ -126,6 +132,7 @@ function OrderForm({ series }: { series: Series }) {
         <DetailList items={[getOfferWindowRow(series, t), ...getTermRows(series, t)]} />
       </Card>
       <ContractDisclosure contract={getBondContract(t)} />
+      <PaymentSheet flow={flow} />
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { formatDate } from '../../../utils/formatDates';
 import { formatRupiah, formatSignedRupiah } from '../../../utils/formatNumbers';
 import {
   Amount,
+  Button,
   Card,
   Column,
   ContractDisclosure,
@@ -21,8 +22,7 @@ import {
   SectionHeader,
   Text,
 } from '../../common';
-import { usePaymentFlow } from '../../payment';
-import { ContinueFooter } from '../components/ContinueFooter';
+import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { getDepositContract, getTermRows } from './presenters';
 import { RolloverCard } from './RolloverCard';
 
@@ -48,12 +48,14 @@ export function DepositScreen({ route }: RootScreenProps<'Deposit'>) {
           <Screen
             title={t('invest.deposits.name', { monthCount: deposit.tenorMonths })}
             onRefresh={query.refetch}
+            error={flow.quoteError}
             footer={
-              (isActive || flow.order) && (
-                <ContinueFooter
-                  flow={flow}
+              isActive && (
+                <Button
                   variant="secondary"
                   label={t('invest.deposits.withdraw')}
+                  needsConnection
+                  isLoading={flow.isQuoting}
                   onPress={handleWithdraw}
                 />
               )
@@ -101,6 +103,7 @@ export function DepositScreen({ route }: RootScreenProps<'Deposit'>) {
                 ))}
               </Column>
             )}
+            <PaymentSheet flow={flow} />
           </Screen>
         );
       }}

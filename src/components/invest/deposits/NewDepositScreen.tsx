@@ -10,6 +10,7 @@ import { api, type Schemas } from '../../../services/api';
 import { groupThousands } from '../../../utils/formatNumbers';
 import { createRupiahField } from '../../../utils/formFields';
 import {
+  Button,
   Card,
   ContractDisclosure,
   DetailList,
@@ -22,8 +23,7 @@ import {
   Skeleton,
   Text,
 } from '../../common';
-import { usePaymentFlow } from '../../payment';
-import { ContinueFooter } from '../components/ContinueFooter';
+import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { getDepositContract, getTermRows } from './presenters';
 import { RolloverCard } from './RolloverCard';
 
@@ -65,7 +65,15 @@ function DepositForm({ minimum }: { minimum: number }) {
   return (
     <Screen
       title={t('invest.deposits.open')}
-      footer={<ContinueFooter flow={flow} onPress={handleContinue} />}
+      error={flow.quoteError}
+      footer={
+        <Button
+          label={t('common.continue')}
+          needsConnection
+          isLoading={flow.isQuoting}
+          onPress={handleContinue}
+        />
+      }
     >
       <FormAmountField
         control={control}
@@ -97,6 +105,7 @@ function DepositForm({ minimum }: { minimum: number }) {
       </QueryView>
       <RolloverCard isOn={rollover} onChange={setRollover} />
       <ContractDisclosure contract={getDepositContract(t)} />
+      <PaymentSheet flow={flow} />
     </Screen>
   );
 }

@@ -6,9 +6,8 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { api } from '../../../services/api';
 import { formatRupiah } from '../../../utils/formatNumbers';
 import { createRupiahField } from '../../../utils/formFields';
-import { Card, FormAmountField, Notice, Screen } from '../../common';
-import { usePaymentFlow } from '../../payment';
-import { ContinueFooter } from '../components/ContinueFooter';
+import { Button, Card, FormAmountField, Notice, Screen } from '../../common';
+import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { FundLoader, type Fund } from './FundLoader';
 import { FundRow } from './FundRow';
 
@@ -36,7 +35,15 @@ function PurchaseForm({ fund, tradeDate }: { fund: Fund; tradeDate: string }) {
   return (
     <Screen
       title={t('invest.funds.buyTitle')}
-      footer={<ContinueFooter flow={flow} onPress={handleContinue} />}
+      error={flow.quoteError}
+      footer={
+        <Button
+          label={t('common.continue')}
+          needsConnection
+          isLoading={flow.isQuoting}
+          onPress={handleContinue}
+        />
+      }
     >
       <Card isList>
         <FundRow fund={fund} />
@@ -51,6 +58,7 @@ function PurchaseForm({ fund, tradeDate }: { fund: Fund; tradeDate: string }) {
       />
       {fund.isAboveProfile && <Notice tone="warning" text={t('invest.funds.aboveProfile')} />}
       <Notice icon="clock-outline" text={t('invest.funds.cutOff', { date: tradeDate })} />
+      <PaymentSheet flow={flow} />
     </Screen>
   );
 }

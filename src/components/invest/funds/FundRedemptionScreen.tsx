@@ -56,6 +56,7 @@ function RedemptionForm({ fund, tradeDate }: { fund: Fund; tradeDate: string }) 
   return (
     <Screen
       title={t('invest.funds.sellTitle')}
+      error={estimation.error}
       footer={
         <Button
           label={t('common.continue')}
@@ -81,7 +82,6 @@ function RedemptionForm({ fund, tradeDate }: { fund: Fund; tradeDate: string }) 
         onChange={(amount) => setValue('amount', groupThousands(amount), { shouldValidate: true })}
       />
       <Notice icon="clock-outline" text={t('invest.funds.cutOff', { date: tradeDate })} />
-      <ErrorNotice error={estimation.error} />
       {estimation.data && (
         <RedemptionSheet fund={fund} estimate={estimation.data} onClose={estimation.reset} />
       )}

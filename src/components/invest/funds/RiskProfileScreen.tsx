@@ -3,16 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../../navigation/types';
 import { api, invalidatePath } from '../../../services/api';
-import {
-  Button,
-  Card,
-  Column,
-  ErrorNotice,
-  RadioList,
-  Screen,
-  StateMessage,
-  Text,
-} from '../../common';
+import { Button, Card, Column, RadioList, Screen, StateMessage, Text } from '../../common';
 import { RISK_TONES } from './FundRow';
 
 const QUESTIONS = ['horizon', 'goal', 'fall', 'experience'] as const;
@@ -64,6 +55,7 @@ export function RiskProfileScreen({ navigation, route }: RootScreenProps<'RiskPr
       title={t('invest.funds.profile.title')}
       step={{ number: questionIndex + 1, count: QUESTIONS.length }}
       onBack={questionIndex > 0 ? () => setQuestionIndex(questionIndex - 1) : undefined}
+      error={scoring.error}
       footer={
         <Button
           label={t('common.continue')}
@@ -93,7 +85,6 @@ export function RiskProfileScreen({ navigation, route }: RootScreenProps<'RiskPr
           }
         />
       </Card>
-      <ErrorNotice error={scoring.error} />
     </Screen>
   );
 }

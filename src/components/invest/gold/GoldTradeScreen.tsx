@@ -10,6 +10,7 @@ import { formatDecimal, formatGrams, formatRupiah } from '../../../utils/formatN
 import { createGramsField, createRupiahField } from '../../../utils/formFields';
 import { parseGrams, parseRupiah } from '../../../utils/parseInput';
 import {
+  Button,
   Card,
   ChipGroup,
   DetailList,
@@ -20,8 +21,7 @@ import {
   SegmentedTabs,
   Text,
 } from '../../common';
-import { usePaymentFlow } from '../../payment';
-import { ContinueFooter } from '../components/ContinueFooter';
+import { PaymentSheet, usePaymentFlow } from '../../payment';
 import { GoldPriceCard } from './GoldPriceCard';
 import { useGoldHolding, useGoldPrice } from './useGold';
 
@@ -76,8 +76,15 @@ export function GoldTradeScreen({ route }: RootScreenProps<'GoldTrade'>) {
   return (
     <Screen
       title={t(`invest.gold.titles.${side}`)}
+      error={flow.quoteError}
       footer={
-        <ContinueFooter flow={flow} isDisabled={!!price?.pauseReason} onPress={handleContinue} />
+        <Button
+          label={t('common.continue')}
+          isDisabled={!!price?.pauseReason}
+          needsConnection
+          isLoading={flow.isQuoting}
+          onPress={handleContinue}
+        />
       }
     >
       <GoldPriceCard />
@@ -131,6 +138,7 @@ export function GoldTradeScreen({ route }: RootScreenProps<'GoldTrade'>) {
         </Card>
       )}
       {isBuying && <Notice text={t('invest.gold.spreadNotice')} />}
+      <PaymentSheet flow={flow} />
     </Screen>
   );
 }
