@@ -52,6 +52,15 @@ test('a bookmark at 2:282 reopens on that ayah at the largest text size', async 
   await phone.capture('worship/reader-largest');
 });
 
+test("a surah's short last ayah opens at the top", async ({ phone }) => {
+  await phone.launch();
+  await phone.tap("Prayer times & Qur'an");
+
+  await openSurah(phone, '86:17', 'At-Tariq, ayah 17');
+
+  await expectBookmarkAtTop(phone, 17);
+});
+
 test('the reader stays on its ayah when the window is resized', async ({ page, phone }) => {
   await phone.launch();
   await phone.tap("Prayer times & Qur'an");

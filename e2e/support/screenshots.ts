@@ -28,6 +28,8 @@ async function applyVariant(
 async function saveSettledScreenshot(page: Page, path: string): Promise<void> {
   let previousImage: Buffer = Buffer.alloc(0);
   for (let attemptCount = 0; attemptCount < 6; attemptCount += 1) {
+    // The Qur'an reader covers its list while it scrolls back to its ayah.
+    await page.getByTestId('layout-cover').waitFor({ state: 'detached' });
     const image = await page.screenshot({ path });
     if (image.equals(previousImage)) {
       return;

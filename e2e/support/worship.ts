@@ -17,7 +17,7 @@ export async function openSurah(phone: Phone, query: string, title: string): Pro
 export async function expectBookmarkAtTop(phone: Phone, ayahNumber: number): Promise<void> {
   const ayah = findAyah(phone, ayahNumber);
   await expect(ayah.getByText('Last read')).toBeInViewport();
-  await expect(phone.page.getByTestId('ayah-list')).toHaveCSS('opacity', '1');
+  await expect(phone.page.getByTestId('layout-cover')).toBeHidden();
   const listBox = await phone.page.getByTestId('ayah-list').boundingBox();
   expect(Math.abs((await ayah.boundingBox())!.y - listBox!.y)).toBeLessThan(2);
 }

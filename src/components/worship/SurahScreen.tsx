@@ -4,25 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
-import { Column, ErrorState, IconButton, Screen, Skeleton } from '../common';
+import { ErrorState, IconButton, Screen } from '../common';
 import { AyahList } from './components/AyahList';
+import { AyahSkeleton } from './components/AyahSkeleton';
 import { GoToAyahForm } from './components/GoToAyahForm';
 import { TextSizeSheet } from './components/TextSizeSheet';
 import { findSurah, loadSurahText } from './utils/quran';
 import { saveBookmark, useWorshipStore } from './worshipStore';
-
-function AyahSkeleton() {
-  return [1, 2, 3].map((ayahNumber) => (
-    <Column key={ayahNumber} gap="md" style={styles.skeleton}>
-      <Skeleton width={38} height={38} />
-      <Column align="flex-end">
-        <Skeleton width="75%" height={40} />
-      </Column>
-      <Skeleton height={12} />
-      <Skeleton width="60%" height={12} />
-    </Column>
-  ));
-}
 
 export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
   const { t, i18n } = useTranslation();
@@ -56,6 +44,13 @@ export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
     setOpenControl(null);
   };
 
+  const placeholder = textQuery.isError ? (
+    <View style={styles.error}>
+      <ErrorState error={textQuery.error} onRetry={textQuery.refetch} />
+    </View>
+  ) : (
+    <AyahSkeleton />
+  );
   const headerAction = (
     <>
       <IconButton
@@ -84,13 +79,7 @@ export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
           arabicFontSize={arabicFontSize}
         />
       ) : (
-        <View style={styles.placeholder}>
-          {textQuery.isError ? (
-            <ErrorState error={textQuery.error} onRetry={textQuery.refetch} />
-          ) : (
-            <AyahSkeleton />
-          )}
-        </View>
+        placeholder
       )}
       {openControl === 'textSize' && (
         <TextSizeSheet
@@ -103,7 +92,4 @@ export function SurahScreen({ route: { params } }: RootScreenProps<'Surah'>) {
   );
 }
 
-const styles = StyleSheet.create({
-  placeholder: { paddingHorizontal: spacing.gutter },
-  skeleton: { paddingVertical: spacing.md },
-});
+const styles = StyleSheet.create({ error: { paddingHorizontal: spacing.gutter } });

@@ -76,9 +76,6 @@ small {
   min-height: 100vh;
 }
 .sidebar {
-  position: sticky;
-  top: 0;
-  height: 100vh;
   display: flex;
   flex-direction: column;
   gap: 8px;
@@ -105,17 +102,12 @@ small {
   font-size: 12px;
   font-weight: 600;
 }
-.sidebar nav {
-  overflow-y: auto;
-  scrollbar-width: thin;
-}
 .sidebar nav a {
   display: flex;
   align-items: center;
   justify-content: space-between;
   padding: 5px 12px;
   border-radius: 12px;
-  outline-offset: -2px;
   color: var(--text-secondary);
 }
 .sidebar nav a:hover {
@@ -125,7 +117,6 @@ small {
 .sidebar nav a[aria-current] {
   background: color-mix(in srgb, var(--accent) 10%, transparent);
   color: var(--accent);
-  scroll-initial-target: nearest;
 }
 .count {
   min-width: 24px;
@@ -205,11 +196,6 @@ main {
   .shell,
   .review {
     grid-template-columns: minmax(0, 1fr);
-  }
-  .sidebar {
-    position: static;
-    height: auto;
-    max-height: 60vh;
   }
   main {
     padding: 20px;

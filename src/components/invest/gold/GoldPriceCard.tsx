@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../../hooks/useNow';
 import { useIsOnline } from '../../../services/connectivity';
+import { spacing } from '../../../theme';
 import { formatDateTime } from '../../../utils/formatDates';
 import { formatCountdown, formatRupiah } from '../../../utils/formatNumbers';
 import { Card, Column, Notice, Pill, QueryView, Row, Skeleton, Text } from '../../common';
@@ -17,7 +18,7 @@ export function GoldPriceCard() {
       {({ buyPerGram, sellPerGram, pauseReason, at }) => (
         <Column gap="md">
           <Card gap="xs">
-            <Row gap="xs">
+            <Row gap="sm">
               <Price label={t('invest.gold.buyPrice')} value={buyPerGram} />
               <Price label={t('invest.gold.sellPrice')} value={sellPerGram} />
               {isOnline && !pauseReason && <RefreshCountdown fetchedAt={query.dataUpdatedAt} />}
@@ -67,5 +68,5 @@ function RefreshCountdown({ fetchedAt }: { fetchedAt: number }) {
 
 const styles = StyleSheet.create({
   price: { flexGrow: 1, flexShrink: 1 },
-  countdown: { minWidth: 48 },
+  countdown: { minWidth: 48, marginRight: -spacing.sm },
 });

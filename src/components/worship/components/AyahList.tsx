@@ -2,13 +2,14 @@ import { FlashList, type ViewToken } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppNavigation } from '../../../hooks/useAppNavigation';
-import { spacing } from '../../../theme';
+import { spacing, useTheme } from '../../../theme';
 import { Button, Column, HeroCard, Text } from '../../common';
 import { useInitialScroll } from '../hooks/useInitialScroll';
 import { formatSurahFacts } from '../utils/formatSurah';
 import { BASMALAH, findSurah, hasBasmalahHeader, type Surah, type SurahText } from '../utils/quran';
 import { ArabicText } from './ArabicText';
 import { AyahRow } from './AyahRow';
+import { AyahSkeleton } from './AyahSkeleton';
 
 // An ayah counts once it has filled a tenth of the screen, or shown whole, for half a second.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10, minimumViewTime: 500 };
@@ -70,6 +71,7 @@ export function AyahList({
   arabicFontSize,
   onAyahChange,
 }: AyahListProps) {
+  const { colors } = useTheme();
   const { isPositioned, listProps } = useInitialScroll(initialAyahNumber - 1, () =>
     onAyahChange(initialAyahNumber)
   );
@@ -82,32 +84,43 @@ export function AyahList({
   };
 
   return (
-    <View testID="ayah-list" style={[styles.list, !isPositioned && styles.hidden]}>
+    <View testID="ayah-list" style={styles.list}>
       <FlashList
         {...listProps}
         data={ayahNumbers}
         keyExtractor={String}
+        tabIndex={0}
         renderItem={({ item }) => (
-          <AyahRow
-            surahNumber={surah.number}
-            ayahNumber={item}
-            text={text}
-            arabicFontSize={arabicFontSize}
-          />
+          <>
+            <AyahRow
+              surahNumber={surah.number}
+              ayahNumber={item}
+              text={text}
+              arabicFontSize={arabicFontSize}
+            />
+            {/* Part of the last row, because `scrollToIndex` does not scroll into a list's footer. */}
+            {item === surah.ayahCount && <SurahFooter surah={surah} />}
+          </>
         )}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={reportFirstAyah}
         ListHeaderComponent={<SurahHeader surah={surah} />}
-        ListFooterComponent={<SurahFooter surah={surah} />}
         contentContainerStyle={styles.content}
       />
+      {!isPositioned && (
+        <View
+          testID="layout-cover"
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.background }]}
+        >
+          <AyahSkeleton />
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
   content: { paddingHorizontal: spacing.gutter },
   header: { paddingTop: spacing.md, paddingBottom: 0, paddingHorizontal: spacing.md },
   footer: { paddingTop: spacing.xl },

@@ -68,7 +68,7 @@ export function InstalmentFormScreen({
         />
       )}
       {terms?.kind === 'instalment' && (
-        <Row justify="space-between" aria-live="polite" style={styles.monthlyAmount}>
+        <Row gap="xs" justify="space-between" aria-live="polite" style={styles.monthlyAmount}>
           <Text color="textMuted">{t('financing.applications.form.perMonth')}</Text>
           <Text
             variant="title"
@@ -105,4 +105,4 @@ export function InstalmentFormScreen({
   );
 }
 
-const styles = StyleSheet.create({ monthlyAmount: { flexWrap: 'wrap', rowGap: 0 } });
+const styles = StyleSheet.create({ monthlyAmount: { flexWrap: 'wrap' } });
