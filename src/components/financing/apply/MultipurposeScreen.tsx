@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { RootScreenProps } from '../../../navigation/types';
 import { createRupiahField } from '../../../utils/formFields';
-import { DiscardGuard, FormAmountField } from '../../common';
+import { FormAmountField } from '../../common';
 import { useCatalog } from '../hooks/useCatalog';
 import type { Catalog } from '../types';
 import { FormLoader, type ApplicationFormProps } from './components/FormLoader';
-import { IncomeDocumentField } from './components/IncomeDocumentField';
+import { IncomeFields } from './components/IncomeFields';
 import { FormSelectField, TenorField } from './components/InstalmentFields';
 import { InstalmentFormScreen } from './components/InstalmentFormScreen';
 import {
@@ -54,7 +54,7 @@ function MultipurposeForm({ options, previous }: ApplicationFormProps<'multipurp
     tenorMonths: z.number(),
     monthlyIncome: createOptionalRupiahField(t),
   });
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     mode: 'onTouched',
     resolver: zodResolver(orderSchema.extend(createIncomeFields(t))),
     defaultValues: {
@@ -95,17 +95,7 @@ function MultipurposeForm({ options, previous }: ApplicationFormProps<'multipurp
         hint={t('financing.applications.form.amountRange', limits)}
       />
       <TenorField control={control} name="tenorMonths" tenors={options.tenors} />
-      <FormAmountField
-        control={control}
-        name="monthlyIncome"
-        label={t('financing.applications.form.income')}
-      />
-      <IncomeDocumentField
-        control={control}
-        name="incomeDocumentId"
-        incomeDocument={incomeDocument}
-      />
-      <DiscardGuard isActive={formState.isDirty && (submission.isIdle || submission.isError)} />
+      <IncomeFields control={control} incomeDocument={incomeDocument} submission={submission} />
     </InstalmentFormScreen>
   );
 }

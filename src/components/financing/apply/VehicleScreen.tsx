@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { RootScreenProps } from '../../../navigation/types';
 import { createRupiahField } from '../../../utils/formFields';
-import { DiscardGuard, FormAmountField, Notice, SegmentedTabs } from '../../common';
+import { FormAmountField, Notice, SegmentedTabs } from '../../common';
 import { useCatalog } from '../hooks/useCatalog';
 import type { Catalog } from '../types';
 import { FormLoader, type ApplicationFormProps } from './components/FormLoader';
-import { IncomeDocumentField } from './components/IncomeDocumentField';
+import { IncomeFields } from './components/IncomeFields';
 import { DownPaymentField, FormSelectField, TenorField } from './components/InstalmentFields';
 import { InstalmentFormScreen } from './components/InstalmentFormScreen';
 import {
@@ -46,7 +46,7 @@ function VehicleForm({ options, previous }: ApplicationFormProps<'vehicle', Cata
     dealerId: z.string().transform((id) => id || null),
     monthlyIncome: createOptionalRupiahField(t),
   });
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     mode: 'onTouched',
     resolver: zodResolver(
       orderSchema.extend({
@@ -112,17 +112,7 @@ function VehicleForm({ options, previous }: ApplicationFormProps<'vehicle', Cata
       ) : (
         <Notice tone="warning" text={t('financing.applications.form.noDealers')} />
       )}
-      <FormAmountField
-        control={control}
-        name="monthlyIncome"
-        label={t('financing.applications.form.income')}
-      />
-      <IncomeDocumentField
-        control={control}
-        name="incomeDocumentId"
-        incomeDocument={incomeDocument}
-      />
-      <DiscardGuard isActive={formState.isDirty && (submission.isIdle || submission.isError)} />
+      <IncomeFields control={control} incomeDocument={incomeDocument} submission={submission} />
     </InstalmentFormScreen>
   );
 }
