@@ -8,6 +8,7 @@ from typing import NamedTuple
 
 from wafira.clock import WIB, get_current_time
 
+IRREGULAR_NAMES = {"ewallet": "E-wallet", "topup": "Top-up"}
 ACRONYM_PATTERN = re.compile(r"\b(bpjs|id|kyc|nav|nik|pin|qr|qris|sms)\b", re.IGNORECASE)
 TONES = {
     "success": {"active", "approved", "success", "paid", "open", "verified", "settled"},
@@ -22,7 +23,7 @@ class Link(NamedTuple):
 
 
 def humanize_name(name: str) -> str:
-    text = re.sub(r"[_.]", " ", name).capitalize()
+    text = IRREGULAR_NAMES.get(name) or re.sub(r"[_.]", " ", name).capitalize()
     return ACRONYM_PATTERN.sub(lambda match: match[0].upper(), text)
 
 

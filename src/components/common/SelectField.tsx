@@ -75,6 +75,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     minHeight: 54,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
     borderWidth: 1,
     borderRadius: radii.control,
   },
