@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useApiQuery } from '../../hooks/useApiQuery';
 import { useOpenLink } from '../../hooks/useAppNavigation';
@@ -13,6 +14,8 @@ const THEMES = {
 } as const;
 
 export function PromotionStrip() {
+  // Renders again when the language changes, which `pickText` reads.
+  useTranslation();
   const openLink = useOpenLink();
   const items = useApiQuery('/promotions', {}, { isPersisted: true }).data?.items ?? [];
   // A newer server can send a destination that this version of the app lacks.
