@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppNavigation } from '../../hooks/useAppNavigation';
-import { Card, Column, ListRow, Screen, SectionHeader, Sheet, Text, VirtualList } from '../common';
+import {
+  Button,
+  Card,
+  Column,
+  ListRow,
+  Screen,
+  SectionHeader,
+  Sheet,
+  Text,
+  VirtualList,
+} from '../common';
 import licences from './generated/licences.json';
 
 const CREDITS = ['fonts', 'icons', 'regions'] as const;
@@ -39,6 +49,7 @@ function Credits() {
 export function LicencesScreen() {
   const { t } = useTranslation();
   const [openComponent, setOpenComponent] = useState<LicensedComponent>();
+  const closeSheet = () => setOpenComponent(undefined);
   return (
     <Screen title={t('profile.licences.title')} layout="fill">
       <VirtualList
@@ -54,8 +65,9 @@ export function LicencesScreen() {
         ListHeaderComponent={Credits}
       />
       {openComponent && (
-        <Sheet title={openComponent.name} onClose={() => setOpenComponent(undefined)}>
+        <Sheet title={openComponent.name} onClose={closeSheet}>
           <Text color="textSecondary">{licences.texts[openComponent.textIndex]}</Text>
+          <Button variant="secondary" label={t('common.close')} onPress={closeSheet} />
         </Sheet>
       )}
     </Screen>
