@@ -1,4 +1,4 @@
-"""Statements of the payment path, which PostgreSQL parses and plans once per connection."""
+"""Statements of quotes and payments, which PostgreSQL parses and plans once per connection."""
 
 from typing import Any
 from uuid import uuid4

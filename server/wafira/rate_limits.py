@@ -10,9 +10,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Mapped, mapped_column
 
 from wafira.clock import get_current_time
-from wafira.database import Base, db
+from wafira.database import Base
 from wafira.errors import RateLimitedError
 from wafira.hashing import hash_token
+from wafira.prepared_statement import PreparedStatement
 
 
 class RateLimitCounter(Base):
@@ -21,6 +22,21 @@ class RateLimitCounter(Base):
     key: Mapped[str] = mapped_column(primary_key=True)
     request_count: Mapped[int]
     resets_at: Mapped[datetime] = mapped_column(index=True)
+
+
+INSERT_COUNTER = insert(RateLimitCounter)
+IS_EXPIRED = RateLimitCounter.resets_at <= sa.bindparam("now")
+COUNT_REQUEST = PreparedStatement(
+    INSERT_COUNTER.on_conflict_do_update(
+        index_elements=[RateLimitCounter.key],
+        set_={
+            "request_count": sa.case((IS_EXPIRED, 1), else_=RateLimitCounter.request_count + 1),
+            "resets_at": sa.case(
+                (IS_EXPIRED, INSERT_COUNTER.excluded.resets_at), else_=RateLimitCounter.resets_at
+            ),
+        },
+    ).returning(RateLimitCounter.request_count, RateLimitCounter.resets_at)
+)
 
 
 @dataclass(frozen=True)
@@ -46,24 +62,11 @@ def enforce_rate_limit(limit: RateLimit, subject: object) -> None:
     guesses, commit right after this call.
     """
     now = get_current_time()
-    is_expired = RateLimitCounter.resets_at <= now
-    request_count, resets_at = db.session.execute(
-        insert(RateLimitCounter)
-        .values(
-            key=f"{limit.name}:{hash_token(str(subject))}",
-            request_count=1,
-            resets_at=now + limit.window,
-        )
-        .on_conflict_do_update(
-            index_elements=[RateLimitCounter.key],
-            set_={
-                "request_count": sa.case((is_expired, 1), else_=RateLimitCounter.request_count + 1),
-                "resets_at": sa.case(
-                    (is_expired, now + limit.window), else_=RateLimitCounter.resets_at
-                ),
-            },
-        )
-        .returning(RateLimitCounter.request_count, RateLimitCounter.resets_at)
+    request_count, resets_at = COUNT_REQUEST.execute(
+        key=f"{limit.name}:{hash_token(str(subject))}",
+        request_count=1,
+        resets_at=now + limit.window,
+        now=now,
     ).one()
     if request_count > limit.max_request_count:
         raise RateLimitedError(

@@ -14,25 +14,34 @@ from wafira.payments.errors import AmountAboveMaximumError
 from wafira.payments.handlers import get_payment_handler
 from wafira.payments.models import Quote
 from wafira.payments.schemas import QuoteResponse
+from wafira.prepared_statement import PreparedStatement
 
 QUOTE_LIFETIME = timedelta(minutes=5)
 DUPLICATE_WINDOW = timedelta(minutes=5)
+
+SELECT_DUPLICATE_TIME = PreparedStatement(
+    sa.select(sa.func.max(Transaction.created_at).label("paid_at"))
+    .join(Quote, Quote.id == Transaction.quote_id)
+    .where(
+        Transaction.customer_id == sa.bindparam("customer_id"),
+        Transaction.created_at > sa.bindparam("window_start"),
+        (Transaction.status == TransactionStatus.PENDING)
+        | (Transaction.status == TransactionStatus.SUCCESS),
+        Transaction.amount == sa.bindparam("amount"),
+        Quote.payee_key == sa.bindparam("payee_key"),
+    )
+)
 
 
 def find_duplicate_time(quote: Quote) -> datetime | None:
     if quote.payee_key is None:
         return None
-    return db.session.scalar(
-        sa.select(sa.func.max(Transaction.created_at))
-        .join(Quote, Quote.id == Transaction.quote_id)
-        .where(
-            Transaction.customer_id == quote.customer_id,
-            Transaction.created_at > quote.created_at - DUPLICATE_WINDOW,
-            Transaction.status.in_([TransactionStatus.PENDING, TransactionStatus.SUCCESS]),
-            Transaction.amount == quote.amount,
-            Quote.payee_key == quote.payee_key,
-        )
-    )
+    return SELECT_DUPLICATE_TIME.execute(
+        customer_id=quote.customer_id,
+        window_start=quote.created_at - DUPLICATE_WINDOW,
+        amount=quote.amount,
+        payee_key=quote.payee_key,
+    ).scalar()
 
 
 def create_quote(

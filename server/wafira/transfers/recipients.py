@@ -53,6 +53,11 @@ IS_BENEFICIARY = sa.and_(
     beneficiaries.c.account_number == sa.bindparam("recipient_account_number"),
 )
 SELECT_BENEFICIARY_NAME = PreparedStatement(sa.select(beneficiaries.c.name).where(IS_BENEFICIARY))
+INSERT_BENEFICIARY = insert(beneficiaries)
+UPSERT_BENEFICIARY = INSERT_BENEFICIARY.on_conflict_do_update(
+    index_elements=["customer_id", "bank_code", "account_number"],
+    set_={"name": INSERT_BENEFICIARY.excluded.name},
+)
 
 
 class AccountHolder(NamedTuple):
@@ -125,15 +130,8 @@ def create_beneficiary_key(
 
 
 def store_beneficiary(customer_id: UUID, bank_code: str, account_number: str, name: str) -> None:
-    db.session.execute(
-        insert(Beneficiary)
-        .values(
-            customer_id=customer_id, bank_code=bank_code, account_number=account_number, name=name
-        )
-        .on_conflict_do_update(
-            index_elements=["customer_id", "bank_code", "account_number"], set_={"name": name}
-        )
-    )
+    key = {"customer_id": customer_id, "bank_code": bank_code, "account_number": account_number}
+    db.session.execute(UPSERT_BENEFICIARY, {**key, "name": name})
 
 
 def look_up_recipient(
