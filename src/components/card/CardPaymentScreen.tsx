@@ -7,8 +7,8 @@ import { useApiQuery } from '../../hooks/useApiQuery';
 import { api, type Schemas } from '../../services/api';
 import { formatRate, formatRupiah } from '../../utils/formatNumbers';
 import { createRupiahField } from '../../utils/formFields';
-import { Button, Card, FormAmountField, Notice, QueryView, RadioList, Screen } from '../common';
-import { PaymentSheet, usePaymentFlow } from '../payment';
+import { Card, FormAmountField, Notice, QueryView, RadioList, Screen } from '../common';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../payment';
 import { BillSummary } from './components/BillSummary';
 
 type PaymentOption = Schemas['CardQuoteRequest']['option'];
@@ -42,15 +42,7 @@ export function CardPaymentScreen() {
     <Screen
       title={t('card.bill.pay')}
       error={flow.quoteError}
-      footer={
-        <Button
-          label={t('common.continue')}
-          needsConnection
-          isDisabled={!outstanding}
-          isLoading={flow.isQuoting}
-          onPress={handleContinue}
-        />
-      }
+      footer={<QuoteButton flow={flow} isDisabled={!outstanding} onPress={handleContinue} />}
     >
       <QueryView query={query}>
         {({ card, isOverdue }) =>

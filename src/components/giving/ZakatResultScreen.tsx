@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { RootScreenProps } from '../../navigation/types';
 import { api } from '../../services/api';
 import { Button, QueryView, Screen } from '../common';
-import { PaymentSheet, usePaymentFlow } from '../payment';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../payment';
 import { InstitutionChoice } from './components/InstitutionChoice';
 import { ZakatAssessment } from './components/ZakatAssessment';
 import { useInstitutions } from './hooks/useInstitutions';
@@ -26,10 +26,9 @@ export function ZakatResultScreen({ route, navigation }: RootScreenProps<'ZakatR
 
   const footer = isDue ? (
     institutionId && (
-      <Button
+      <QuoteButton
+        flow={flow}
         label={t('giving.zakat.pay')}
-        needsConnection
-        isLoading={flow.isQuoting}
         onPress={() =>
           flow.startPayment(() =>
             api.post('/zakat/quotes', { body: { ...declaration, institutionId } })

@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { api } from '../../services/api';
 import { createRupiahField } from '../../utils/formFields';
-import { Button, FormAmountField, Notice, QueryView, Screen } from '../common';
-import { PaymentSheet, usePaymentFlow } from '../payment';
+import { FormAmountField, Notice, QueryView, Screen } from '../common';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../payment';
 import { useHajjOverview } from './hooks/useHajjOverview';
 
 const PRESET_AMOUNTS = [100_000, 500_000, 1_000_000];
@@ -28,16 +28,7 @@ export function HajjDepositScreen() {
     <Screen
       title={t(isOpening ? 'hajj.open' : 'hajj.deposit.title')}
       error={flow.quoteError}
-      footer={
-        query.data && (
-          <Button
-            label={t('common.continue')}
-            needsConnection
-            isLoading={flow.isQuoting}
-            onPress={handleContinue}
-          />
-        )
-      }
+      footer={query.data && <QuoteButton flow={flow} onPress={handleContinue} />}
     >
       <QueryView query={query}>
         {() => (

@@ -13,7 +13,7 @@ import {
   SectionHeader,
   Skeleton,
 } from '../common';
-import { PaymentSheet, usePaymentFlow } from '../payment';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../payment';
 import { HajjBalance } from './components/HajjBalance';
 import { HajjIntroduction } from './components/HajjIntroduction';
 import { HajjPlanCard, HajjPlanInvitation } from './components/HajjPlanCard';
@@ -81,11 +81,10 @@ export function HajjScreen({ navigation }: RootScreenProps<'Hajj'>) {
         <>
           <ContractDisclosure contract={getHajjContract(t)} />
           <ErrorNotice error={closingFlow.quoteError} />
-          <Button
+          <QuoteButton
+            flow={closingFlow}
             variant="link"
             label={t('hajj.closing.action')}
-            needsConnection
-            isLoading={closingFlow.isQuoting}
             onPress={() => closingFlow.startPayment(() => api.post('/hajj/closing-quotes'))}
           />
         </>

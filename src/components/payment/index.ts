@@ -5,6 +5,7 @@ import { ReceiptScreen } from './ReceiptScreen';
 
 export { PaymentSheet } from './components/PaymentSheet';
 export { PinLockNotice } from './components/PinLockNotice';
+export { QuoteButton } from './components/QuoteButton';
 export { TransactionItem } from './components/TransactionItem';
 export { usePaymentFlow, type PaymentFlow } from './hooks/usePaymentFlow';
 export { usePresentOrder } from './hooks/usePresentOrder';

@@ -8,7 +8,6 @@ import { formatDecimal, groupThousands } from '../../utils/formatNumbers';
 import { createRupiahField } from '../../utils/formFields';
 import {
   Amount,
-  Button,
   Card,
   FormAmountField,
   ListRow,
@@ -17,7 +16,7 @@ import {
   Screen,
   Text,
 } from '../common';
-import { PaymentSheet, usePaymentFlow } from '../payment';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../payment';
 import { useQrMerchant } from './hooks/useQrMerchant';
 import { describeMerchant } from './presentQrPayment';
 
@@ -59,14 +58,7 @@ function QrAmountForm({ payload, merchant }: QrAmountFormProps) {
     <Screen
       title={t('qr.title')}
       error={flow.quoteError}
-      footer={
-        <Button
-          label={t('common.continue')}
-          needsConnection
-          isLoading={flow.isQuoting}
-          onPress={handleContinue}
-        />
-      }
+      footer={<QuoteButton flow={flow} onPress={handleContinue} />}
     >
       <Card isList>
         <ListRow

@@ -10,16 +10,8 @@ import { api, type Schemas } from '../../services/api';
 import type { DetailItem } from '../../types/presentation';
 import { formatRupiah, groupThousands } from '../../utils/formatNumbers';
 import { createRupiahField } from '../../utils/formFields';
-import {
-  Button,
-  Card,
-  DetailList,
-  FormAmountField,
-  FormTextField,
-  QueryScreen,
-  Screen,
-} from '../common';
-import { PaymentSheet, PinLockNotice, usePaymentFlow } from '../payment';
+import { Card, DetailList, FormAmountField, FormTextField, QueryScreen, Screen } from '../common';
+import { PaymentSheet, PinLockNotice, QuoteButton, usePaymentFlow } from '../payment';
 import { RecipientCard } from './components/RecipientCard';
 import { getRecipientQueryOptions } from './hooks/useRecipients';
 import { MAX_LABEL_LENGTH } from './utils/recipients';
@@ -71,14 +63,7 @@ function TransferForm({ recipient, defaultValues }: TransferFormProps) {
     <Screen
       title={t('transfer.title')}
       error={flow.quoteError}
-      footer={
-        <Button
-          label={t('common.continue')}
-          needsConnection
-          isLoading={flow.isQuoting}
-          onPress={handleContinue}
-        />
-      }
+      footer={<QuoteButton flow={flow} onPress={handleContinue} />}
     >
       <PinLockNotice />
       <RecipientCard recipient={recipient} />

@@ -4,7 +4,7 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { RootScreenProps } from '../../../navigation/types';
 import { api, invalidatePath } from '../../../services/api';
 import { Button, Card, Notice, QueryScreen, Screen, SectionHeader } from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import { FigureCard } from '../components/FigureCard';
 import { TermsDetails } from '../components/TermsDetails';
 import type { Application } from '../types';
@@ -59,10 +59,9 @@ function ApplicationDetails({ application }: { application: Application }) {
       const requestQuote = () =>
         api.post('/financing/acceptances/quotes', { body: { applicationId } });
       return (
-        <Button
+        <QuoteButton
+          flow={flow}
           label={t('financing.applications.accept')}
-          needsConnection
-          isLoading={flow.isQuoting}
           onPress={() => flow.startPayment(requestQuote)}
         />
       );

@@ -5,17 +5,8 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { api, invalidatePath } from '../../../services/api';
 import { useIsOnline } from '../../../services/connectivity';
 import { formatRupiah } from '../../../utils/formatNumbers';
-import {
-  Button,
-  Card,
-  ListRow,
-  Notice,
-  ProgressBar,
-  QueryScreen,
-  Screen,
-  Text,
-} from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { Card, ListRow, Notice, ProgressBar, QueryScreen, Screen, Text } from '../../common';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import { FigureCard } from '../components/FigureCard';
 import { Schedule } from '../components/Schedule';
 import { SignedTermsRow } from '../components/SignedTermsRow';
@@ -76,11 +67,10 @@ function ContractDetails({ contract }: { contract: InstalmentContract }) {
   const progressLabel = t('financing.contracts.progress', { paidCount, tenorMonths });
 
   const footer = nextInstalment && (
-    <Button
+    <QuoteButton
+      flow={flow}
       label={t('financing.contracts.pay')}
-      needsConnection
       isDisabled={contract.payableFrom !== null}
-      isLoading={flow.isQuoting}
       onPress={() =>
         flow.startPayment(() =>
           api.post('/financing/instalments/quotes', {

@@ -7,16 +7,8 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { api } from '../../../services/api';
 import { formatRupiah } from '../../../utils/formatNumbers';
 import { createRupiahField } from '../../../utils/formFields';
-import {
-  Button,
-  Card,
-  DetailList,
-  Divider,
-  FormAmountField,
-  QueryScreen,
-  Screen,
-} from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { Card, DetailList, Divider, FormAmountField, QueryScreen, Screen } from '../../common';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import type { Pawn } from '../types';
 
 export function PawnPartPaymentScreen({ route }: RootScreenProps<'PawnPartPayment'>) {
@@ -46,14 +38,7 @@ function PartPaymentForm({ pawn }: { pawn: Pawn }) {
     <Screen
       title={t('financing.pawns.payPart')}
       error={flow.quoteError}
-      footer={
-        <Button
-          label={t('common.continue')}
-          needsConnection
-          isLoading={flow.isQuoting}
-          onPress={handleContinue}
-        />
-      }
+      footer={<QuoteButton flow={flow} onPress={handleContinue} />}
     >
       <FormAmountField
         control={control}

@@ -4,8 +4,8 @@ import { useAppNavigation } from '../../../hooks/useAppNavigation';
 import type { RootScreenProps } from '../../../navigation/types';
 import { api, invalidatePath } from '../../../services/api';
 import { useIsOnline } from '../../../services/connectivity';
-import { Button, Card, ListRow, QueryScreen, Screen } from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { Card, ListRow, QueryScreen, Screen } from '../../common';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import { SignedTermsRow } from '../components/SignedTermsRow';
 import type { Pawn } from '../types';
 import { getProductTitle } from '../utils/products';
@@ -33,10 +33,9 @@ function PawnDetails({ pawn }: { pawn: Pawn }) {
   const hasDebt = debt.total > 0;
 
   const footer = hasDebt && (
-    <Button
+    <QuoteButton
+      flow={flow}
       label={t(`financing.pawns.${isActive ? 'redeem' : 'payDebt'}`)}
-      needsConnection
-      isLoading={flow.isQuoting}
       onPress={() =>
         flow.startPayment(() => api.post('/financing/pawn-repayments/quotes', { body: { pawnId } }))
       }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FormAmountField } from '../../common';
-import { PaymentSheet } from '../../payment';
+import { FormAmountField } from '../../common';
+import { PaymentSheet, QuoteButton } from '../../payment';
 import type { GiftForm } from '../hooks/useGiftForm';
 
 const PRESET_AMOUNTS = [10_000, 25_000, 50_000, 100_000, 250_000, 500_000];
@@ -23,13 +23,5 @@ export function GiftAmountField({ form }: { form: GiftForm }) {
 }
 
 export function GiftFooter({ form }: { form: GiftForm }) {
-  const { t } = useTranslation();
-  return (
-    <Button
-      label={t('common.continue')}
-      needsConnection
-      isLoading={form.flow.isQuoting}
-      onPress={form.submitGift}
-    />
-  );
+  return <QuoteButton flow={form.flow} onPress={form.submitGift} />;
 }

@@ -6,7 +6,6 @@ import { formatDate } from '../../../utils/formatDates';
 import { formatRupiah, groupThousands } from '../../../utils/formatNumbers';
 import {
   Amount,
-  Button,
   Card,
   ContractDisclosure,
   DetailList,
@@ -17,7 +16,7 @@ import {
   Screen,
   Text,
 } from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import { getBondContract, getTermRows } from './presenters';
 
 type Order = Schemas['BondOrderResponse'];
@@ -38,11 +37,10 @@ export function BondOrderScreen({ route }: RootScreenProps<'BondOrder'>) {
           error={flow.quoteError}
           footer={
             order.isCancellable && (
-              <Button
+              <QuoteButton
+                flow={flow}
                 variant="destructive"
                 label={t('invest.bonds.cancel')}
-                needsConnection
-                isLoading={flow.isQuoting}
                 onPress={handleCancel}
               />
             )

@@ -12,7 +12,6 @@ import { createParsedField } from '../../../utils/formFields';
 import { parseRupiah } from '../../../utils/parseInput';
 import {
   Amount,
-  Button,
   Card,
   ChipGroup,
   ContractDisclosure,
@@ -25,7 +24,7 @@ import {
   Screen,
   Text,
 } from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import { getIncomeRows } from '../products';
 import { getBondContract, getTermRows } from './presenters';
 import { getOfferWindowRow, type Series } from './SeriesCard';
@@ -87,12 +86,7 @@ function OrderForm({ series }: { series: Series }) {
       error={flow.quoteError}
       footer={
         series.status === 'open' && (
-          <Button
-            label={t('invest.bonds.order')}
-            needsConnection
-            isLoading={flow.isQuoting}
-            onPress={handleOrder}
-          />
+          <QuoteButton flow={flow} label={t('invest.bonds.order')} onPress={handleOrder} />
         )
       }
     >

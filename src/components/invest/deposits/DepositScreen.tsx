@@ -9,7 +9,6 @@ import { formatDate } from '../../../utils/formatDates';
 import { formatRupiah, formatSignedRupiah } from '../../../utils/formatNumbers';
 import {
   Amount,
-  Button,
   Card,
   Column,
   ContractDisclosure,
@@ -22,7 +21,7 @@ import {
   SectionHeader,
   Text,
 } from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import { getDepositContract, getTermRows } from './presenters';
 import { RolloverCard } from './RolloverCard';
 
@@ -51,11 +50,10 @@ export function DepositScreen({ route }: RootScreenProps<'Deposit'>) {
             error={flow.quoteError}
             footer={
               isActive && (
-                <Button
+                <QuoteButton
+                  flow={flow}
                   variant="secondary"
                   label={t('invest.deposits.withdraw')}
-                  needsConnection
-                  isLoading={flow.isQuoting}
                   onPress={handleWithdraw}
                 />
               )

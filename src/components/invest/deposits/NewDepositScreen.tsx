@@ -10,7 +10,6 @@ import { api, type Schemas } from '../../../services/api';
 import { groupThousands } from '../../../utils/formatNumbers';
 import { createRupiahField } from '../../../utils/formFields';
 import {
-  Button,
   Card,
   ContractDisclosure,
   DetailList,
@@ -23,7 +22,7 @@ import {
   Skeleton,
   Text,
 } from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import { getDepositContract, getTermRows } from './presenters';
 import { RolloverCard } from './RolloverCard';
 
@@ -66,14 +65,7 @@ function DepositForm({ minimum }: { minimum: number }) {
     <Screen
       title={t('invest.deposits.open')}
       error={flow.quoteError}
-      footer={
-        <Button
-          label={t('common.continue')}
-          needsConnection
-          isLoading={flow.isQuoting}
-          onPress={handleContinue}
-        />
-      }
+      footer={<QuoteButton flow={flow} onPress={handleContinue} />}
     >
       <FormAmountField
         control={control}

@@ -6,8 +6,8 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { api } from '../../../services/api';
 import { formatRupiah } from '../../../utils/formatNumbers';
 import { createRupiahField } from '../../../utils/formFields';
-import { Button, Card, FormAmountField, Notice, Screen } from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { Card, FormAmountField, Notice, Screen } from '../../common';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import { FundLoader, type Fund } from './FundLoader';
 import { FundRow } from './FundRow';
 
@@ -36,14 +36,7 @@ function PurchaseForm({ fund, tradeDate }: { fund: Fund; tradeDate: string }) {
     <Screen
       title={t('invest.funds.buyTitle')}
       error={flow.quoteError}
-      footer={
-        <Button
-          label={t('common.continue')}
-          needsConnection
-          isLoading={flow.isQuoting}
-          onPress={handleContinue}
-        />
-      }
+      footer={<QuoteButton flow={flow} onPress={handleContinue} />}
     >
       <Card isList>
         <FundRow fund={fund} />

@@ -10,7 +10,6 @@ import { formatDecimal, formatGrams, formatRupiah } from '../../../utils/formatN
 import { createGramsField, createRupiahField } from '../../../utils/formFields';
 import { parseGrams, parseRupiah } from '../../../utils/parseInput';
 import {
-  Button,
   Card,
   ChipGroup,
   DetailList,
@@ -21,7 +20,7 @@ import {
   SegmentedTabs,
   Text,
 } from '../../common';
-import { PaymentSheet, usePaymentFlow } from '../../payment';
+import { PaymentSheet, QuoteButton, usePaymentFlow } from '../../payment';
 import { GoldPriceCard } from './GoldPriceCard';
 import { useGoldHolding, useGoldPrice } from './useGold';
 
@@ -78,13 +77,7 @@ export function GoldTradeScreen({ route }: RootScreenProps<'GoldTrade'>) {
       title={t(`invest.gold.titles.${side}`)}
       error={flow.quoteError}
       footer={
-        <Button
-          label={t('common.continue')}
-          isDisabled={!!price?.pauseReason}
-          needsConnection
-          isLoading={flow.isQuoting}
-          onPress={handleContinue}
-        />
+        <QuoteButton flow={flow} isDisabled={!!price?.pauseReason} onPress={handleContinue} />
       }
     >
       <GoldPriceCard />
