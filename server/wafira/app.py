@@ -11,6 +11,7 @@ from flask_openapi3 import Info, OpenAPI  # type: ignore[attr-defined]
 from sqlalchemy.engine.interfaces import DBAPIConnection
 from werkzeug.middleware.proxy_fix import ProxyFix
 
+from wafira.api.bearer_token import get_bearer_token
 from wafira.api.error_responses import ErrorResponse, raise_invalid_request, register_error_handlers
 from wafira.api.throttle import RequestThrottle
 from wafira.auth.sessions import read_session_id
@@ -33,7 +34,7 @@ MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 def get_client_key() -> Hashable:
     """Only a signed token is a key, since a client can send a new unsigned one each time."""
     try:
-        return read_session_id(request.headers.get("Authorization", "").removeprefix("Bearer "))
+        return read_session_id(get_bearer_token())
     except UnauthenticatedError:
         return get_client_address()
 

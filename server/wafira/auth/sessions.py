@@ -6,11 +6,12 @@ from typing import NamedTuple
 from uuid import UUID
 
 import sqlalchemy as sa
-from flask import g, request
+from flask import g
 from flask_jwt_extended import create_access_token, decode_token
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
 
+from wafira.api.bearer_token import get_bearer_token
 from wafira.auth.errors import SessionEndedError
 from wafira.auth.models import CustomerSession, SessionEndReason, SessionScope
 from wafira.clock import get_current_time
@@ -97,7 +98,7 @@ def authenticate_token(token: str) -> ActiveSession:
 
 
 def authenticate_any_session() -> None:
-    g.session = authenticate_token(request.headers.get("Authorization", "").removeprefix("Bearer "))
+    g.session = authenticate_token(get_bearer_token())
 
 
 def authenticate_customer() -> None:

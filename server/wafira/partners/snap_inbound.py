@@ -9,6 +9,7 @@ from flask import Blueprint, Response, current_app, jsonify, request
 from itsdangerous import BadSignature, URLSafeSerializer
 from pydantic import ValidationError
 
+from wafira.api.bearer_token import get_bearer_token
 from wafira.clock import get_current_time
 from wafira.context import get_config
 from wafira.partners.snap import SnapModel
@@ -77,7 +78,7 @@ def issue_access_token() -> Response:
 
 def read_snap_request(client_id: str, service_code: str, model: type[Model]) -> Model:
     """Return the body of a request that the caller `client_id` has signed."""
-    access_token = request.headers.get("Authorization", "").removeprefix("Bearer ")
+    access_token = get_bearer_token()
     try:
         token_client_id, expires_at = get_token_serializer().loads(access_token)
     except BadSignature:
